@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '~': import.meta.dirname } },
+  test: {
+    include: ['functions/src/**/*.test.ts', 'tests/server/**/*.test.ts'],
+    // The Functions emulator starts a worker process on each function's first call.
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    fileParallelism: false,
+  },
+});
