@@ -1,0 +1,22 @@
+// `new Date('yyyy-MM-dd')` is midnight UTC, so this arithmetic is independent of the time zone.
+
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function formatUtcDate(epochMs: number): string {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+export function shiftDate(localDate: string, dayCount: number): string {
+  return formatUtcDate(Date.parse(localDate) + dayCount * DAY_MS);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns the first date of the week that contains `localDate`. Weekday 0 is Sunday. */
+export function getWeekStartDate(localDate: string, weekStartsOn: number): string {
+  const weekday = new Date(localDate).getUTCDay();
+  return shiftDate(localDate, -((weekday - weekStartsOn + 7) % 7));
+}
