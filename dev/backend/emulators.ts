@@ -10,7 +10,8 @@ import {
   startProcess,
   waitForSuccess,
 } from '../scripts/childProcesses';
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from './addresses';
+import { EMULATOR_PORTS, PROJECT_ID } from './addresses';
+import { METADATA_ENVIRONMENT } from './metadataEnvironment';
 
 const LOG_FILE_NAME = 'emulators.log';
 const LAN_CONFIG_FILE_NAME = 'firebase.lan.json';
@@ -21,9 +22,7 @@ const PREREQUISITES = [
 ];
 
 const EMULATOR_ENVIRONMENT = {
-  // Google clients probe a cloud metadata address unless both variables are set.
-  METADATA_SERVER_DETECTION: 'none',
-  GCE_METADATA_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
+  ...METADATA_ENVIRONMENT,
   // The default is one worker process for each concurrent request, without a limit.
   FUNCTIONS_EMULATOR_PARALLEL: '6',
   // The CLI's update checks delay start-up by 10 s when offline.
