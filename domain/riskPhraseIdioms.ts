@@ -1,0 +1,21 @@
+/** Harmless expressions that contain a risk phrase, in the pattern syntax of `RISK_PHRASES`. */
+export const IDIOMS = [
+  '(career|political|social|financial|commercial|professional|academic|economic|electoral) suicide',
+  'suicide (squad|mission|missions|bomber|bombers|bombing|bombings|vest|doors|sprints|lane|pass)',
+  '(cut|cuts|cutting) (myself|yourself) (some slack|off|short|a (break|slice|piece|little slack))',
+  '(cut|burned|burnt|hurt) myself (while )?(shaving|cooking|baking|chopping|ironing|lifting|running|playing|skiing|laughing)',
+  '(cut|burned|burnt|hurt) myself (by accident|accidentally|at the gym|on the (stove|oven|iron|pan|kettle|grill))',
+  'accidentally (cut|burned|burnt|hurt|hit) myself',
+  '(shoot|shooting|shot) myself in the foot',
+  '(kill|killed|killing) myself laughing',
+  '(die|died|dying) (of|from) (embarrassment|laughter|laughing|boredom|cringe|curiosity|old age)',
+  'die (laughing|on (this|that) hill)',
+  '(\\d{1,6}|few|many|several|two|three|four|five|six|seven|eight|nine|ten|twenty|hundred|thousand) kms',
+  'kms (away|per|an hour)',
+  '(sugar|caffeine|cuteness|chocolate|information|nostalgia) overdose',
+  'overdos(e|ed|ing) (on|of) (sugar|coffee|cuteness|chocolate|candy|carbs|netflix|nostalgia)',
+  '(burn|burned|burnt|burning) myself out',
+  '(meds|medication|pills|tablets) (on time|as prescribed)',
+  '(beat|beats) me (to it|at|in (chess|a game|the (game|race|final)))',
+  '(hit|hits) me (up|with (a|the) (question|news|bill))',
+];
