@@ -7,6 +7,8 @@ export default defineConfig({
     // The Functions emulator starts a worker process on each function's first call.
     testTimeout: 90_000,
     hookTimeout: 90_000,
-    fileParallelism: false,
+    // Tests create their own users, so files can run in parallel against one emulator suite.
+    maxWorkers: 2,
+    unstubEnvs: true,
   },
 });

@@ -31,7 +31,7 @@ function createAiEnvironment(): Variables {
   );
 }
 
-export function createFunctionsEnvironment(): Variables {
+export function createFunctionsEnvironment() {
   return {
     HASH_SECRET: 'hash-secret-for-local-development-only',
     CALLER_CODES_PER_HOUR: CALLER_HOURLY_LIMIT,
