@@ -1,0 +1,71 @@
+import { parseDateColumn } from './dateColumn';
+
+function parseDates(dateTexts, options = {}) {
+  const cells = dateTexts.map((dateText, index) => ({ dateText, line: index + 2 }));
+  const localDatesByText = parseDateColumn(cells, options);
+  return dateTexts.map((dateText) => localDatesByText.get(dateText));
+}
+
+describe('parseDateColumn', () => {
+  it.each([
+    '2026-01-31',
+    '2026/1/31',
+    '2026-01-31 00:00:00',
+    '31/01/2026',
+    '1/31/26',
+    '31.01.2026',
+    '31-Jan-26',
+    'Saturday, January 31, 2026',
+    '31 de enero 2026',
+    '31 stycznia 2026',
+    '31 января 2026',
+    '1月31日 2026',
+    '46053',
+  ])('parses %s', (dateText) => {
+    expect(parseDates([dateText])).toEqual(['2026-01-31']);
+  });
+
+  it.each([
+    '',
+    '2026-02-29',
+    '2026-13-01',
+    '31/31/2026',
+    '31 May',
+    'May 2026',
+    '0001-01-01',
+    'Total',
+  ])('omits %j', (dateText) => {
+    expect(parseDates([dateText])).toEqual([undefined]);
+  });
+
+  it.each([
+    ['13/02/2026', '2026-02-01'],
+    ['02/13/2026', '2026-01-02'],
+  ])('infers the order from %s', (dateText, expectedDate) => {
+    expect(parseDates(['01/02/2026', dateText])[0]).toBe(expectedDate);
+  });
+
+  it('needs no order when day and month are equal', () => {
+    expect(parseDates(['02/02/2026'])).toEqual(['2026-02-02']);
+  });
+
+  it('names the line and value of the first ambiguous date', () => {
+    expect(() => parseDates(['2026-01-31', '01/02/2026'])).toThrow(
+      expect.objectContaining({ details: { line: 3, value: '01/02/2026' } }),
+    );
+  });
+
+  it('infers no order from contradictory dates', () => {
+    expect(() => parseDates(['13/01/2026', '01/13/2026', '01/02/2026'])).toThrow(
+      expect.objectContaining({ code: 'ambiguousDateOrder' }),
+    );
+  });
+
+  it('applies options.dateOrder', () => {
+    expect(parseDates(['01/02/2026'], { dateOrder: 'monthFirst' })).toEqual(['2026-01-02']);
+  });
+
+  it('reads a month name in the language of the whole column', () => {
+    expect(parseDates(['5. listopada 2018', '5. rujna 2018'])[0]).toBe('2018-10-05');
+  });
+});
