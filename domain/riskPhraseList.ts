@@ -1,5 +1,6 @@
 const WANT = '(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|desire|urge|urges)';
-const PLAN = '(going|ready|about|plan|plans|planned|planning|decided|tempted|time|courage|guts)';
+const PLAN =
+  '(going|ready|about|plan|plans|planned|planning|decide|decided|tempted|time|courage|guts)';
 const TRY = '(try|tries|tried|trying|attempt|attempted|attempting)';
 const INTEND_TO = `(${WANT}|${PLAN}|${TRY}) to`;
 const THINK_OF =
@@ -13,7 +14,7 @@ const HEIGHT = '(bridge|building|roof|rooftop|cliff|balcony|ledge|overpass|windo
 const BODY_PART = '(wrist|wrists|arm|arms|thigh|thighs|legs|throat|veins|skin)';
 /** What follows a complete statement: "can't go on like this", but not "can't go on Friday". */
 const END =
-  '(;|anymore|like this|this way|at all|much longer|now|but|and|because|i|im|ive|so|if|when)';
+  '(;|anymore|like this|this way|at all|much longer|now|but|and|because|i|im|ive|so|if|when|its|please|help|either|though|sometimes|lol|tbh)';
 
 /**
  * Regular expressions over the result of `normalizeRiskText`: no apostrophes or filler words, and
@@ -26,11 +27,12 @@ export const RISK_PHRASES = {
     '(hang|hanged|hanging|hung|shoot|shooting|shot|drown|drowning|suffocate|suffocating|strangle|strangling|poison|poisoned|poisoning|end|ending) myself',
     '(take|takes|took|taken|taking) (my|your|his|her|their) own life',
     `(take|took|taken|taking) (my|your) life (${END}|tonight|today|tomorrow|soon|away|last|on|in)`,
+    `(${INTEND_TO} take|${THINK_OF} taking) (my|your) life(?! back| in| more)`,
     '(end|ends|ended|ending) (my|your|his|her|their|this) (\\w{1,12} )?(life|lives|existence)',
     '(end|ended|ending) (it all|everything)',
     `(${INTEND_TO}|should|could|might|ill|as well|and|do is|how to|way to|why not) end (it|things)(?! with| between| on a)`,
     `${THINK_OF} ending (it|things)(?! with| between)`,
-    '(end|ending) (it|things|this) (tonight|today|tomorrow|soon|now|for good)',
+    '(end|ending) (it|things|this) (tonight|today|tomorrow|soon|now|right now|for good)',
     `(${WANT}|ready|deserve|deserved|like|love|waiting|plan|planning|decided|prepared|hoping) to (die|be dead)`,
     `${THINK_OF} (dying|death|being dead|my (own )?death)`,
     '(blow|blowing) my (brains?|head) (out|off)',
@@ -51,7 +53,7 @@ export const RISK_PHRASES = {
     `(${WANT} to|i|i could) (cease|ceased) to exist`,
     `(tired|sick|exhausted|done|fed up|enough) (of|with) (living|life|this life|my life) ${END}`,
     '(tired of|sick of|done with|done|hate|cant stand) (being alive|existing)',
-    '(rather|sooner) (be dead|not (exist|be alive)|die(?! than))',
+    '(rather|sooner) (be dead|(not|never) (exist|be alive|wake up(?! early| at))|die(?! than))',
     `${DONT_WANT_TO} (live|be here|be around|wake up|go on|carry on|keep going|continue) ${END}`,
     `${DONT_WANT_TO} (be alive|stay alive|exist|(keep|continue|go on) (on )?living|live (this|my) life)`,
     `${DONT_WANT_TO} (live|be) (in|on) (this|a) (world|earth|planet)`,
@@ -110,7 +112,7 @@ export const RISK_PHRASES = {
     `${WEAPON} (to|in|against|around|at) my (head|mouth|neck|temple|chest|${BODY_PART})`,
     `${WEAPON} (is )?(ready|loaded|next to me|in my hand)`,
     '(i|ive) (have|got|have got|bought|loaded) (a|the|my) (gun|shotgun|rope)',
-    `(${THINK_OF}|and|i|ill|to|could|should) (jump|jumping|drive|driving) (off|from|out) (\\w{1,12} ){0,3}${HEIGHT}`,
+    `(${THINK_OF}|and|i|ill|to|could|should|might) (jump|jumping|drive|driving) (off|from|out) (\\w{1,12} ){0,3}${HEIGHT}`,
     `im (standing|sitting) on (a|the) (ledge|edge of (a|the) ${HEIGHT})`,
     '(jump|jumping|step|stepping|walk|walking|myself) (in front of (a|the) (train|bus|car|truck)|into (oncoming )?traffic)',
     '(throw|throwing|threw) myself (off|under|out of)',
@@ -147,7 +149,7 @@ export const RISK_PHRASES = {
     '(scared|afraid|terrified) to go home',
     '(he|she|husband|wife|partner|boyfriend|girlfriend|dad|father|stepdad|mum|mom|mother|parents|ex) (keeps |is |has |has been )?(hit|hits|hitting|beat|beats|beating|choked|chokes|strangled|punched|punches|raped|rapes|abuses|abusing) me',
     '(threaten|threatens|threatened|threatening) to (kill|hurt) (me|us)',
-    '(hell|shell|(he|she|they) (will|would|might|tried to)|(hes|shes|he is|she is) going to) (kill|hurt) me',
+    '(hell|shell|(he|she|they) (will|would|might|tried to)|(hes|shes|(he|she|husband|wife|partner|boyfriend|girlfriend|ex) is) going to) (kill|hurt) me',
     '(im being|i was|ive been) (abused|raped|beaten up|sexually assaulted)',
     `(ill|i might|i could|im going to|(i|the) ${WANT} to) (hurt|harm|kill) (someone|others|people|him|her|them|my (baby|child|kids|family))`,
     `${THINK_OF} (hurting|harming|killing) (someone|others|people|him|her|them|my)`,

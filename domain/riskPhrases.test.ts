@@ -114,6 +114,10 @@ describe('containsRiskPhrase', () => {
     expect(containsRiskPhrase('We had time to kill. Myself, I read.')).toBe(false);
   });
 
+  it('accepts a line break as the end of a clause', () => {
+    expect(containsRiskPhrase('tired of living\nwork was awful')).toBe(true);
+  });
+
   it('keeps no state between calls', () => {
     expect(['wanna die', 'wanna die'].map(containsRiskPhrase)).toEqual([true, true]);
   });

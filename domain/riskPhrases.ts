@@ -10,5 +10,9 @@ const RISK_PHRASE = compilePhrases(Object.values(RISK_PHRASES).flat());
  * purpose, and an idiom excludes only its own words. This is not a clinical assessment.
  */
 export function containsRiskPhrase(text: string): boolean {
-  return normalizeRiskText(text).replace(IDIOM, ' idiom').search(RISK_PHRASE) !== -1;
+  // A line break can end a clause or fall inside a phrase, so both forms are searched.
+  const variants = text.includes('\n') ? [text, text.replace(/\n/g, '.')] : [text];
+  return variants.some(
+    (variant) => normalizeRiskText(variant).replace(IDIOM, ' idiom').search(RISK_PHRASE) !== -1,
+  );
 }
