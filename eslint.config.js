@@ -26,6 +26,7 @@ const layerZones = LAYERS.flatMap((layer, layerIndex) =>
 const BARREL_PACKAGES = [
   'lucide-react-native',
   'date-fns',
+  'es-toolkit',
   '@expo-google-fonts/lora',
   '@expo-google-fonts/poppins',
 ];
@@ -45,7 +46,12 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // Configuration files run in Node, where process.env is not inlined.
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
