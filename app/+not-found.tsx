@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '~/components/common/EmptyState';
+import { Screen } from '~/components/common/Screen';
+
+export default function NotFoundRoute() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('errors.notFound.header')}>
+      <EmptyState
+        expression={3}
+        title={t('errors.notFound.title')}
+        message={t('errors.notFound.message')}
+        action={{ label: t('errors.notFound.action'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

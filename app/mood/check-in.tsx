@@ -1,0 +1,25 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoodEntryForm } from '~/components/mood/MoodEntryForm';
+import { buildMoodEntry, createMoodDraft } from '~/domain/mood';
+import { moodEntryStore } from '~/stores/moodEntries';
+import { createId } from '~/utils/ids';
+
+export default function CheckInRoute() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ score?: string; date?: string }>();
+  // One id for the life of the form makes a repeated save replace the entry, not add another.
+  const [id] = useState(createId);
+  const [initialDraft] = useState(() => createMoodDraft(params, new Date()));
+
+  return (
+    <MoodEntryForm
+      title={t('mood.checkIn.title')}
+      initialDraft={initialDraft}
+      onSave={(draft) => moodEntryStore.save(buildMoodEntry(id, draft))}
+      onSaved={() => router.replace({ pathname: '/mood/saved', params: { id } })}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+import { RowContent, type RowContentProps } from './RowContent';
+
+export interface ListRowProps extends RowContentProps {
+  onPress(): void;
+  /** The current setting, shown before the trailing icon. */
+  value?: string;
+  /** Defaults to a chevron. Pass null for a row that acts without navigating. */
+  trailingIcon?: LucideIcon | null;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  onPress,
+  value,
+  trailingIcon = ChevronRight,
+  isDisabled,
+  ...content
+}: ListRowProps) {
+  return (
+    <PressableScale disabled={isDisabled} onPress={onPress}>
+      <RowContent {...content}>
+        {value ? (
+          <AppText variant="secondary" color="textMuted" className="max-w-[40%] text-right">
+            {value}
+          </AppText>
+        ) : null}
+        {trailingIcon && <AppIcon icon={trailingIcon} color="textMuted" size={18} />}
+      </RowContent>
+    </PressableScale>
+  );
+}

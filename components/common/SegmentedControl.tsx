@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from '~/utils/haptics';
+
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: NoInfer<(value: Value) => void>;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  function handleSelect(selectedValue: Value) {
+    playSelectionHaptic();
+    onChange(selectedValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row px-[3px]">
+      <View className="absolute inset-x-0 inset-y-1 rounded-[13px] bg-primaryTint" />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => handleSelect(option.value)}
+            className="min-h-11 shrink grow py-[7px]"
+          >
+            <View
+              className={`grow justify-center rounded-[10px] px-3 py-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+            >
+              <AppText
+                variant="secondary"
+                font={isSelected ? 'medium' : 'regular'}
+                color={isSelected ? 'accent' : 'textMuted'}
+                className="text-center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}

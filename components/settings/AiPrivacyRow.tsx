@@ -1,0 +1,3 @@
+export function AiPrivacyRow() {
+  return null;
+}

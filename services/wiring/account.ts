@@ -1,0 +1,5 @@
+import type { AppConfig } from '../appConfig';
+
+export function createAccountServices(_config: AppConfig) {
+  return {};
+}

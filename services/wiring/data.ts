@@ -1,0 +1,5 @@
+import type { AppConfig } from '../appConfig';
+
+export function createDataServices(_config: AppConfig) {
+  return {};
+}
