@@ -1,0 +1,9 @@
+/* Phones draw neither a focus ring around a text field nor a permanent scroll bar. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,5 @@
+import type { AppConfig } from '~/services/appConfig';
+
+export function createBrowserAccountServices(_config: AppConfig) {
+  return {};
+}

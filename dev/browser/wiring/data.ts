@@ -1,0 +1,5 @@
+import type { AppConfig } from '~/services/appConfig';
+
+export function createBrowserDataServices(_config: AppConfig) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AppConfig } from '~/services/appConfig';
+
+export function createBrowserPlanningServices(_config: AppConfig) {
+  return {};
+}

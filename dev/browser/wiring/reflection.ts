@@ -1,0 +1,5 @@
+import type { AppConfig } from '~/services/appConfig';
+
+export function createBrowserReflectionServices(_config: AppConfig) {
+  return {};
+}
