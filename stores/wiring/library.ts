@@ -1,1 +1,3 @@
-export const libraryCollections = [];
+import { libraryBookmarkStore, libraryNoteStore } from '../library';
+
+export const libraryCollections = [libraryNoteStore, libraryBookmarkStore];
