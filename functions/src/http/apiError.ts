@@ -21,5 +21,5 @@ export class ApiError extends Error {
 
 /** Returns the `code` property that Firebase, gRPC and Node errors carry. */
 export function getErrorCode(error: unknown): string | undefined {
-  return error instanceof Error && 'code' in error ? String(error.code) : undefined;
+  return error instanceof Error && 'code' in error ? error.code?.toString() : undefined;
 }
