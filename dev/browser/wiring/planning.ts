@@ -1,5 +1,7 @@
 import type { AppConfig } from '~/services/appConfig';
 
+import { browserPhotoPicker, createBrowserPhotoStore } from '../browserPhotos';
+
 export function createBrowserPlanningServices(_config: AppConfig) {
-  return {};
+  return { photoPicker: browserPhotoPicker, photoStore: createBrowserPhotoStore() };
 }
