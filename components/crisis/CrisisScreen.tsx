@@ -13,6 +13,7 @@ import { ListRow } from '~/components/common/ListRow';
 import { Screen } from '~/components/common/Screen';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { TextLink } from '~/components/common/TextLink';
+import { HelpContext } from '~/context/HelpContext';
 import { findCrisisRegion, HELPLINE_DIRECTORY_URL } from '~/domain/crisisLines';
 import { useRegionCode } from '~/hooks/useRegionCode';
 
@@ -39,6 +40,7 @@ export function CrisisScreen({
   // Local state keeps the region changeable when storage is failing.
   const [regionCode, setRegionCode] = useState(useRegionCode());
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
+  const closeRegionSheet = () => setIsChoosingRegion(false);
   const region = findCrisisRegion(regionCode);
   const regionName = region?.name ?? t('crisis.region.choose');
 
@@ -96,12 +98,15 @@ export function CrisisScreen({
         />
       </ListGroup>
 
-      <RegionSheet
-        isOpen={isChoosingRegion}
-        regionCode={regionCode}
-        onSelect={setRegionCode}
-        onClose={() => setIsChoosingRegion(false)}
-      />
+      {/* On this screen, the sheet's help button returns to the numbers. */}
+      <HelpContext value={closeRegionSheet}>
+        <RegionSheet
+          isOpen={isChoosingRegion}
+          regionCode={regionCode}
+          onSelect={setRegionCode}
+          onClose={closeRegionSheet}
+        />
+      </HelpContext>
     </Screen>
   );
 }

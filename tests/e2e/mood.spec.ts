@@ -1,0 +1,58 @@
+import { enterText, expect, getControl, getText, openApp, pressControl, test } from './support/app';
+
+test('acceptance check 1: a new user reaches the empty Today screen', async ({ page }) => {
+  await openApp(page, '/', 'fresh');
+
+  await pressControl(page, 'I understand', 'checkbox');
+  await pressControl(page, 'Continue without account');
+
+  await expect(getControl(page, 'Add your first check-in')).toBeVisible();
+});
+
+test('acceptance check 2: a low, anxious check-in suggests breathing and is in the history after a restart', async ({
+  page,
+}) => {
+  await openApp(page);
+
+  await pressControl(page, 'Add your first check-in');
+  await pressControl(page, 'Low, 2 of 5', 'radio');
+  await pressControl(page, 'anxious', 'checkbox');
+  await pressControl(page, 'Save check-in');
+  await expect(getControl(page, /^Slow breathing/)).toBeVisible();
+
+  await pressControl(page, 'Done');
+  await pressControl(page, 'Mood', 'tab');
+  await page.reload();
+  await pressControl(page, 'History');
+  await expect(getControl(page, /^Low .* anxious$/)).toBeVisible();
+});
+
+test('a check-in keeps its date and time when the time zone changes', async ({ browser }) => {
+  const losAngelesPage = await browser.newPage({ timezoneId: 'America/Los_Angeles' });
+  await losAngelesPage.clock.setSystemTime('2026-03-10T22:30:00-07:00');
+  await openApp(losAngelesPage, '/mood/check-in');
+  await pressControl(losAngelesPage, 'Save check-in');
+  await getText(losAngelesPage, 'Thanks for checking in').waitFor();
+  const storageState = await losAngelesPage.context().storageState();
+  await losAngelesPage.close();
+
+  const tokyoPage = await browser.newPage({ timezoneId: 'Asia/Tokyo', storageState });
+  await openApp(tokyoPage, '/mood/history');
+
+  await expect(getText(tokyoPage, /^March 10/)).toBeVisible();
+  await expect(getText(tokyoPage, /^10:30\sPM$/)).toBeVisible();
+  await tokyoPage.close();
+});
+
+test('a 20-line note and Save stay visible in the space above the keyboard', async ({ page }) => {
+  // A browser has no on-screen keyboard: the viewport is 320 × 568 less a 253 pt keyboard.
+  await page.setViewportSize({ width: 320, height: 315 });
+  await openApp(page, '/mood/check-in');
+
+  await enterText(page, 'Note', 'A line\n'.repeat(20));
+  await page.keyboard.type('End');
+  await expect(page.getByLabel('Note')).toBeInViewport({ ratio: 0.85 });
+
+  await getControl(page, 'Save check-in').tap();
+  await expect(getText(page, 'Thanks for checking in')).toBeVisible();
+});
