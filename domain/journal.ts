@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { compareStrings } from '~/utils/arrays';
+import { toLocalDate } from '~/utils/dates';
+
+import { sanitizeHtml } from './htmlSanitizer';
+import { containsText } from './journalHtml';
+import { instantSchema, localDateSchema, recordSchema, type Unsaved } from './records';
+
+/** The editor's limit on visible text. A longer imported or restored entry is kept whole. */
+export const MAX_JOURNAL_TEXT_LENGTH = 100_000;
+export const MAX_JOURNAL_TAG_LENGTH = 30;
+export const JOURNAL_TEMPLATE_IDS = ['gratitude', 'worry', 'thoughtRecord'] as const;
+
+export const journalEntrySchema = recordSchema.extend({
+  createdAt: instantSchema,
+  localDate: localDateSchema,
+  title: z.string().optional(),
+  /** Every read, write and restore parses the record, so no other markup is stored or shown. */
+  bodyHtml: z.string().overwrite(sanitizeHtml),
+  tags: z.array(z.string()),
+});
+
+export type JournalEntry = z.infer<typeof journalEntrySchema>;
+export type JournalDraft = Unsaved<JournalEntry>;
+export type JournalTemplateId = (typeof JOURNAL_TEMPLATE_IDS)[number];
+
+export function createJournalDraft(id: string, now: Date): JournalDraft {
+  return { id, createdAt: now.toISOString(), localDate: toLocalDate(now), bodyHtml: '', tags: [] };
+}
+
+/** True if `draft` has neither a title nor text. */
+export function isBlankDraft(draft: JournalDraft): boolean {
+  return !draft.title?.trim() && !containsText(draft.bodyHtml);
+}
+
+export function normalizeTag(label: string): string {
+  return label.replace(/^\s*#/, '').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Returns the tags of `entries`, the most used first. */
+export function listJournalTags(entries: readonly JournalEntry[]): string[] {
+  const counts = new Map<string, number>();
+  for (const { tags } of entries) {
+    for (const tag of tags) counts.set(tag, (counts.get(tag) ?? 0) + 1);
+  }
+  return [...counts]
+    .sort(
+      ([firstTag, firstCount], [secondTag, secondCount]) =>
+        secondCount - firstCount || compareStrings(firstTag, secondTag),
+    )
+    .map(([tag]) => tag);
+}
+
+/** Returns a copy of `entries` with the newest first. */
+export function sortJournalEntries(entries: readonly JournalEntry[]): JournalEntry[] {
+  return [...entries].sort(
+    (first, second) =>
+      compareStrings(second.localDate, first.localDate) ||
+      compareStrings(second.createdAt, first.createdAt),
+  );
+}
