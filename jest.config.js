@@ -39,7 +39,7 @@ module.exports = {
     {
       displayName: 'domain',
       preset: 'jest-expo/node',
-      testMatch: ['<rootDir>/domain/**/*.test.ts'],
+      testMatch: ['<rootDir>/{domain,tests/config}/**/*.test.ts'],
       transformIgnorePatterns,
     },
     {

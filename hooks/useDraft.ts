@@ -9,8 +9,11 @@ export function useDraft<Draft extends object>(initialDraft: Draft) {
   const [draft, setDraft] = useState(initialDraft);
   const guard = useLeaveGuard(!isEqual(draft, originalDraft));
 
-  function updateDraft(changes: Partial<Draft>) {
-    setDraft((current) => ({ ...current, ...changes }));
+  function updateDraft(changes: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) {
+    setDraft((current) => ({
+      ...current,
+      ...(typeof changes === 'function' ? changes(current) : changes),
+    }));
   }
 
   return { draft, updateDraft, guard };

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
+import { CLOUD_PATH } from '~/constants/mascot';
 import { MASCOT_COLORS, MOOD_COLORS } from '~/constants/theme';
 import type { MoodScore } from '~/domain/mood';
 
@@ -17,8 +18,6 @@ interface Features {
   hasCheeks?: boolean;
 }
 
-const CLOUD_PATH =
-  'M34 94C20 94 9 84 9 71c0-11 8-20 19-22 2-14 14-24 29-24 13 0 24 8 28 20 15 0 26 11 26 24 0 14-11 25-25 25Z';
 const SMILE: Features = { mouthPath: 'M52 75q8 8 16 0', sun: 'small', hasCheeks: true };
 
 const FEATURES: Record<MascotExpression, Features> = {

@@ -1,22 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { clear, del, delMany, get, keys, set, setMany } from 'idb-keyval';
+import { clear, setMany } from 'idb-keyval';
 
 import { openStores } from '~/stores/hydration';
 import type { KeyValueStorage } from '~/utils/keyValueStorage';
 
 import { createFakeStorage } from '../fakes/fakeStorage';
 import { addSampleData, SAMPLE_SIZES } from '../sampleData/addSampleData';
+import { createIndexedDbStorage } from './indexedDbStorage';
 
 const SAMPLE_NAME_KEY = 'sampleName';
 
 // AsyncStorage uses localStorage in a browser, whose 5 MB quota cannot hold ten years of records.
-const indexedDbStorage: KeyValueStorage = {
-  getAllKeys: () => keys<string>(),
-  getItem: async (key) => (await get<string>(key)) ?? null,
-  setItem: (key, value) => set(key, value),
-  removeItem: (key) => del(key),
-  multiRemove: (removedKeys) => delMany([...removedKeys]),
-};
+const indexedDbStorage = createIndexedDbStorage();
 
 function isSampleName(name: string | null): name is keyof typeof SAMPLE_SIZES {
   return name !== null && Object.hasOwn(SAMPLE_SIZES, name);
