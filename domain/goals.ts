@@ -38,7 +38,7 @@ const milestoneSchema = z.object({
 const keyResultSchema = z.object({
   id: z.string().min(1),
   title: z.string().min(1),
-  /** The first `current` value. If it is above `target`, the aim is to decrease. */
+  /** The starting value. If it is above `target`, the aim is to decrease. */
   baseline: z.number().nonnegative(),
   current: z.number().nonnegative(),
   target: z.number().nonnegative(),
@@ -69,6 +69,9 @@ export type GoalDraft = Unsaved<Goal>;
 export type GoalStatus = Goal['status'];
 export type Milestone = z.infer<typeof milestoneSchema>;
 export type KeyResult = z.infer<typeof keyResultSchema>;
+
+/** Applies changes, computed from the latest value, to a stored goal or to a draft. */
+export type GoalUpdater = (getChanges: (goal: GoalDraft) => Partial<GoalDraft>) => Promise<void>;
 
 /** Returns an active SMART goal with an empty title. */
 export function createDefaultGoal(id: string, now: Date): GoalDraft {

@@ -4,6 +4,8 @@ import { addLocalDays, getWeekday, type LocalDate } from '~/utils/dates';
 
 import type { Habit } from './habits';
 
+export const HABIT_GROUPS = ['build', 'reduce', 'paused', 'archived'] as const;
+
 type Schedule = Pick<Habit, 'days' | 'pastSchedules'>;
 
 /** Whether the schedule in force on `date` includes its weekday. Pauses are not considered. */
@@ -19,6 +21,11 @@ export function isPausedOn(habit: Habit, date: LocalDate): boolean {
 /** False while the habit is archived or in a pause that has no end date. */
 export function isHabitActive(habit: Habit): boolean {
   return !habit.isArchived && habit.pauses.every(({ endDate }) => endDate !== undefined);
+}
+
+export function getHabitGroup(habit: Habit): (typeof HABIT_GROUPS)[number] {
+  if (habit.isArchived) return 'archived';
+  return isHabitActive(habit) ? habit.direction : 'paused';
 }
 
 export function isDueToday(habit: Habit, today: LocalDate): boolean {

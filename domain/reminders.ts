@@ -17,6 +17,9 @@ export const reminderSettingsSchema = recordSchema.extend({
   areTitlesShown: z.boolean(),
 });
 
+/** `requestable` is not granted, but the system would still show its prompt. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
+
 export interface ReminderState {
   settings: z.infer<typeof reminderSettingsSchema>;
   habits: readonly Habit[];

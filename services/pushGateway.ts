@@ -1,13 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 
+import type { NotificationPermission } from '~/domain/reminders';
 import type { LocalTime } from '~/utils/dates';
 
 const CHANNEL_ID = 'reminders';
 const APP_ROUTE_PATTERN = /^\/(?!\/)/;
-
-/** `requestable` is not granted, but the system would still show its prompt. */
-export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 interface LocalNotification {
   /** Scheduling an `id` again replaces the pending notification. */

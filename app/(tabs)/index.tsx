@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
-import { FirstSteps } from '~/components/today/FirstSteps';
+import { HealthCard } from '~/components/health/HealthCard';
+import { PlanLinks } from '~/components/today/PlanLinks';
 import { TodayMoodSection } from '~/components/today/TodayMoodSection';
+import { TodayPlanSection } from '~/components/today/TodayPlanSection';
 
 export default function TodayRoute() {
   const { t } = useTranslation();
@@ -12,7 +14,9 @@ export default function TodayRoute() {
     <Screen title={t('common.tabs.today')} exit="none">
       <UnreadableDataNotice />
       <TodayMoodSection />
-      <FirstSteps />
+      <TodayPlanSection />
+      <HealthCard />
+      <PlanLinks />
     </Screen>
   );
 }

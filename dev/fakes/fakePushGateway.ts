@@ -1,5 +1,5 @@
+import type { NotificationPermission } from '~/domain/reminders';
 import type {
-  NotificationPermission,
   OneOffNotification,
   PushGateway,
   RepeatingNotification,

@@ -1,0 +1,61 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
+
+import { GroupLabel } from '~/components/common/GroupLabel';
+import { InlineNotice } from '~/components/common/InlineNotice';
+import { ListGroup } from '~/components/common/ListGroup';
+import { Screen } from '~/components/common/Screen';
+import { SwitchRow } from '~/components/common/SwitchRow';
+import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
+import { ReminderGroup } from '~/components/reminders/ReminderGroup';
+import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
+import { ReminderTimeRow } from '~/components/reminders/ReminderTimeRow';
+import {
+  deriveReminderSchedule,
+  listReminders,
+  MAX_REMINDER_TRIGGER_COUNT,
+  type ReminderState,
+} from '~/domain/reminders';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useReminderState } from '~/hooks/useReminderState';
+import { useToday } from '~/hooks/useToday';
+import { reminderSettingsStore } from '~/stores/reminders';
+
+export default function RemindersRoute() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const state = useReminderState();
+  const reminders = listReminders(state);
+  const isOverLimit = deriveReminderSchedule(state, today).length > MAX_REMINDER_TRIGGER_COUNT;
+  const update = useAsyncAction((changes: Partial<ReminderState['settings']>) =>
+    reminderSettingsStore.updateValue(changes),
+  );
+
+  return (
+    <Screen title={t('reminders.title')}>
+      <UnreadableDataNotice />
+      {reminders.length > 0 && <RemindersOffNotice />}
+      {isOverLimit && <InlineNotice message={t('reminders.overLimit')} />}
+      <GroupLabel title={t('reminders.groups.checkIn')} />
+      <ListGroup>
+        <ReminderTimeRow
+          title={t('reminders.checkIn')}
+          value={state.settings.checkInAt}
+          onChange={(checkInAt) => update.run({ checkInAt })}
+        />
+      </ListGroup>
+      <ReminderGroup kind="habit" reminders={reminders} />
+      <ReminderGroup kind="goal" reminders={reminders} />
+      <GroupLabel title={t('reminders.groups.privacy')} />
+      <ListGroup>
+        <SwitchRow
+          icon={Eye}
+          title={t('reminders.showTitles.title')}
+          subtitle={t('reminders.showTitles.subtitle')}
+          isOn={state.settings.areTitlesShown}
+          onChange={(areTitlesShown) => update.run({ areTitlesShown })}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import type { LeaveGuard } from '~/hooks/useLeaveGuard';
+import { playSuccessHaptic } from '~/utils/haptics';
+import { navigateBack } from '~/utils/navigation';
+
+import { Button } from './Button';
+import { DeleteButton } from './DeleteButton';
+import { DiscardDialog } from './DiscardDialog';
+import { Screen } from './Screen';
+
+interface EditorScreenProps extends PropsWithChildren {
+  title: string;
+  saveLabel: string;
+  isValid: boolean;
+  guard: LeaveGuard;
+  onSave(): Promise<void>;
+  /** Navigates away after a successful save. The default goes back. */
+  onSaved?(): void;
+  deletion?: { label: string; title: string; message: string; onDelete(): Promise<void> };
+}
+
+/** The frame of a form on `useDraft`: a Save footer, an optional Delete and the discard dialog. */
+export function EditorScreen({
+  title,
+  saveLabel,
+  isValid,
+  guard,
+  onSave,
+  onSaved = navigateBack,
+  deletion,
+  children,
+}: EditorScreenProps) {
+  const save = useAsyncAction(async () => {
+    await onSave();
+    playSuccessHaptic();
+    guard.allowLeaving();
+    onSaved();
+  });
+
+  async function handleDelete() {
+    await deletion?.onDelete();
+    guard.allowLeaving();
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      exit="close"
+      footer={
+        <Button
+          label={saveLabel}
+          isDisabled={!isValid}
+          isPending={save.isPending}
+          onPress={save.run}
+        />
+      }
+    >
+      {children}
+      {deletion && (
+        <DeleteButton
+          label={deletion.label}
+          dialogTitle={deletion.title}
+          dialogMessage={deletion.message}
+          onDelete={handleDelete}
+        />
+      )}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}

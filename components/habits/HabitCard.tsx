@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '~/components/common/Card';
+import { joinDetails } from '~/components/planner/joinDetails';
+import { SplitRow } from '~/components/planner/SplitRow';
+import type { Habit } from '~/domain/habits';
+import { isHabitActive } from '~/domain/habitSchedule';
+import { useHabitProgress } from '~/hooks/useHabitProgress';
+
+import { HABIT_BADGES } from './habitBadges';
+import { HabitEncouragement } from './HabitEncouragement';
+import { formatSchedule } from './habitLabels';
+import { HabitLogControls } from './HabitLogControls';
+import { HabitReward } from './HabitReward';
+import { HabitWeek } from './HabitWeek';
+
+export function HabitCard({ habit }: { habit: Habit }) {
+  const { t } = useTranslation();
+  const progress = useHabitProgress(habit);
+  const { totals } = progress;
+  const summary =
+    habit.direction === 'reduce' && totals?.streak
+      ? t('habits.lapseFree', { count: totals.streak })
+      : formatSchedule(habit.days);
+
+  return (
+    <Card>
+      <View className="-my-3">
+        <SplitRow
+          {...HABIT_BADGES[habit.icon]}
+          title={habit.title}
+          subtitle={joinDetails(summary, habit.shared && t('habits.shared'))}
+          onPress={() => router.navigate(`/habits/${habit.id}`)}
+        >
+          <HabitLogControls habit={habit} progress={progress} />
+        </SplitRow>
+      </View>
+      {isHabitActive(habit) && (
+        <View className="mt-3 gap-3">
+          <HabitWeek habit={habit} progress={progress} />
+          <HabitEncouragement habit={habit} totals={totals} />
+          <HabitReward habit={habit} totals={totals} />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { Checkbox } from '~/components/common/Checkbox';
+import { Chip } from '~/components/common/Chip';
+import type { Habit } from '~/domain/habits';
+import { isDueToday } from '~/domain/habitSchedule';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import type { HabitProgress } from '~/hooks/useHabitProgress';
+import { useToday } from '~/hooks/useToday';
+import { toggleHabitLog } from '~/stores/habits';
+
+import { StreakTag } from './StreakTag';
+
+/** Today's control: a streak and a tick for a build habit, a lapse button for a reduce habit. */
+export function HabitLogControls({ habit, progress }: { habit: Habit; progress: HabitProgress }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const toggle = useAsyncAction(() => toggleHabitLog(habit, today));
+  const status = progress.getStatus(today);
+  const isDue = isDueToday(habit, today);
+
+  if (habit.direction === 'build') {
+    return (
+      <>
+        <StreakTag streak={progress.totals?.streak} />
+        {isDue && (
+          <Checkbox label={habit.title} isChecked={status === 'done'} onToggle={toggle.run} />
+        )}
+      </>
+    );
+  }
+
+  if (!isDue) return null;
+  const label = t(status === 'lapsed' ? 'habits.undoLapse' : 'habits.logLapse');
+  return (
+    <Chip
+      role="button"
+      label={label}
+      accessibilityLabel={`${label}, ${habit.title}`}
+      onPress={toggle.run}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+
+import type { StoredRecord } from '~/domain/records';
+import { Collection } from '~/stores/persistence/Collection';
+
+/** True when every partition of `collection` is loaded and readable. */
+export function useIsComplete(collection: Collection<StoredRecord>): boolean {
+  return useStore(collection.store, (state) => state.isLoaded && state.unreadableCount === 0);
+}
