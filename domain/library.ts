@@ -78,6 +78,7 @@ const originalVideoSchema = summarySchema.extend({
 
 const profileSchema = summarySchema.extend({
   type: z.literal('profile'),
+  occupation: textSchema,
   /** Each takeaway of a profile is one fact. `takeawayNumbers` start at 1. */
   sources: z
     .array(
@@ -117,9 +118,10 @@ export function isTalk(item: LibraryItem): item is Talk {
   return 'event' in item;
 }
 
-/** Returns the authors or speakers. Profiles and original videos have none. */
-export function listCreators(item: LibraryItem): string[] {
-  return 'creators' in item ? item.creators : [];
+/** Returns the creators of a work or the occupation in a profile. An original video has neither. */
+export function getByline(item: LibraryItem): string | undefined {
+  if (item.type === 'profile') return item.occupation;
+  return isOriginalVideo(item) ? undefined : item.creators.join(', ');
 }
 
 /** Returns the premises, takeaways and actions as paragraphs. */

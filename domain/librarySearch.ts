@@ -5,8 +5,8 @@ import { zip } from 'es-toolkit/array/zip';
 import { createSearchMatcher, normalizeForSearch } from '~/utils/text';
 
 import {
+  getByline,
   LIBRARY_TYPES,
-  listCreators,
   listSummaryParagraphs,
   type LibraryItem,
   type LibraryTopic,
@@ -15,7 +15,7 @@ import {
 
 export interface LibraryIndexEntry {
   item: LibraryItem;
-  /** Normalised title, creators and topic labels. */
+  /** Normalised title, byline and topic labels. */
   headingText: string;
   /** `headingText` followed by the normalised subtitle and summary. */
   fullText: string;
@@ -33,7 +33,7 @@ export function buildLibraryIndex(
   getTopicLabel: (topic: LibraryTopic) => string,
 ): LibraryIndexEntry[] {
   return items.map((item) => {
-    const headings = [item.title, ...listCreators(item), ...item.topics.map(getTopicLabel)];
+    const headings = [item.title, getByline(item), ...item.topics.map(getTopicLabel)];
     const subtitle = item.type === 'book' ? item.subtitle : undefined;
     const paragraphs = compact([...headings, subtitle, ...listSummaryParagraphs(item)]);
     return {
