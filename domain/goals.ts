@@ -67,6 +67,7 @@ export const goalSchema = recordSchema.extend({
 export type Goal = z.infer<typeof goalSchema>;
 export type GoalDraft = Unsaved<Goal>;
 export type GoalStatus = Goal['status'];
+export type FrameworkField = keyof Goal['frameworkFields'];
 export type Milestone = z.infer<typeof milestoneSchema>;
 export type KeyResult = z.infer<typeof keyResultSchema>;
 

@@ -19,6 +19,8 @@ export function buildHabit(
 ): Unsaved<Habit> {
   return {
     ...draft,
+    // The habit can be paused or archived on another screen while its editor is open.
+    ...(storedHabit && { pauses: storedHabit.pauses, isArchived: storedHabit.isArchived }),
     ...(storedHabit && changeSchedule(storedHabit, draft.days, today)),
     title: draft.title.trim(),
     reward: draft.reward?.trim() || undefined,

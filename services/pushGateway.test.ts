@@ -19,12 +19,16 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const CONTENT = { id: 'id-1', title: 'Title', body: 'Body', route: '/habits' };
-const gateway = createPushGateway('android');
+
+let gateway;
 
 const listRequests = () => Notifications.scheduleNotificationAsync.mock.calls.flat();
 const createResponse = (route) => ({ notification: { request: { content: { data: { route } } } } });
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  gateway = createPushGateway('android');
+});
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -42,6 +46,12 @@ it('creates the Android channel before it asks for permission', async () => {
   }));
 
   expect(await gateway.register()).toBe('granted');
+});
+
+it('reports a refusal as denied although Android would prompt again', async () => {
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await gateway.register()).toBe('denied');
 });
 
 it('schedules a daily trigger by wall-clock time', async () => {

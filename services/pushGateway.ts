@@ -41,12 +41,6 @@ export interface PushGateway {
   cancelAll(): Promise<void>;
 }
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
-  // Android reports `status: 'denied'` before the first prompt, so `canAskAgain` decides.
-  return status.canAskAgain ? 'requestable' : 'denied';
-}
-
 function createRepeatingTrigger({ time, weekday }: RepeatingNotification) {
   const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
   const clockTime = { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
@@ -79,6 +73,17 @@ const subscribeToTaps: PushGateway['onMessage'] = (listener) => {
 };
 
 export function createPushGateway(platform: string): PushGateway {
+  // Android allows a second prompt after a refusal, but the app links to the settings instead.
+  let hasRequested = false;
+
+  function toPermission(
+    status: Notifications.NotificationPermissionsStatus,
+  ): NotificationPermission {
+    if (status.granted) return 'granted';
+    // Android reports `status: 'denied'` before the first prompt, so `canAskAgain` decides.
+    return status.canAskAgain && !hasRequested ? 'requestable' : 'denied';
+  }
+
   async function createChannel() {
     if (platform !== 'android') return;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -106,7 +111,9 @@ export function createPushGateway(platform: string): PushGateway {
       // Android 13 shows its prompt only when a channel exists.
       await createChannel();
       const request = { ios: { allowAlert: true, allowSound: true } };
-      return toPermission(await Notifications.requestPermissionsAsync(request));
+      const status = await Notifications.requestPermissionsAsync(request);
+      hasRequested = true;
+      return toPermission(status);
     },
     onMessage: subscribeToTaps,
     scheduleRepeating: (notification) =>

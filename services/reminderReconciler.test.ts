@@ -33,6 +33,14 @@ it('replaces the pending reminders with the schedule', async () => {
   expect(listPendingIds()).toEqual(['current']);
 });
 
+it('schedules a pending reminder again, so that it follows the current time zone', async () => {
+  const { gateway, reconcileIds } = createFixture(['pending']);
+
+  await reconcileIds(['pending']);
+
+  expect(gateway.calls).toEqual([{ method: 'scheduleRepeating', id: 'pending' }]);
+});
+
 it('leaves two of 64 slots to one-off notifications', async () => {
   const { gateway, reconcileIds, listPendingIds } = createFixture();
   await gateway.scheduleOnce({ id: 'timer', instant: new Date() });

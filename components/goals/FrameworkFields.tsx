@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/components/common/AppText';
-import { Card } from '~/components/common/Card';
+import { ListGroup } from '~/components/common/ListGroup';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
-import { TextField } from '~/components/common/TextField';
-import {
-  FRAMEWORK_FIELDS,
-  GOAL_FRAMEWORKS,
-  MAX_GOAL_FIELD_LENGTH,
-  type GoalDraft,
-} from '~/domain/goals';
+import { FRAMEWORK_FIELDS, GOAL_FRAMEWORKS, type GoalDraft } from '~/domain/goals';
+
+import { GuidedField } from './GuidedField';
 
 interface FrameworkFieldsProps {
   draft: GoalDraft;
@@ -30,25 +26,22 @@ export function FrameworkFields({ draft, onChange }: FrameworkFieldsProps) {
         value={draft.framework}
         onChange={(framework) => onChange({ framework })}
       />
-      <Card className="gap-4">
-        <AppText variant="compact" color="textMuted">
-          {t(`goals.frameworks.${draft.framework}`)}
-        </AppText>
-        {FRAMEWORK_FIELDS[draft.framework].map((field) => (
-          <TextField
+      <AppText variant="compact" color="textMuted">
+        {t(`goals.frameworks.${draft.framework}`)}
+      </AppText>
+      <ListGroup>
+        {FRAMEWORK_FIELDS[draft.framework].map((field, index) => (
+          <GuidedField
             key={field}
-            multiline
-            label={t(`goals.fields.${field}.label`)}
-            placeholder={t(`goals.fields.${field}.question`)}
-            hint={t('goals.example', { example: t(`goals.fields.${field}.example`) })}
-            characterLimit={MAX_GOAL_FIELD_LENGTH}
+            field={field}
             value={frameworkFields[field] ?? ''}
-            onChangeText={(text) =>
+            isInitiallyExpanded={index === 0}
+            onChange={(text) =>
               onChange({ frameworkFields: { ...frameworkFields, [field]: text } })
             }
           />
         ))}
-      </Card>
+      </ListGroup>
     </>
   );
 }

@@ -1,6 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeRow } from '~/components/common/DateTimeRow';
@@ -22,8 +20,8 @@ import {
   type GoalUpdater,
 } from '~/domain/goals';
 import { MAX_TITLE_LENGTH } from '~/domain/titles';
+import { useDraft } from '~/hooks/useDraft';
 import { useGoalPhotos } from '~/hooks/useGoalPhotos';
-import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import type { PlanSource } from '~/hooks/usePlanSource';
 import { goalStore } from '~/stores/goals';
 import { createId } from '~/utils/ids';
@@ -50,13 +48,8 @@ function createGoalDraft(source: PlanSource | undefined): GoalDraft {
 
 export function GoalForm({ goal, source }: GoalFormProps) {
   const { t } = useTranslation();
-  const [initialDraft] = useState<GoalDraft>(() => goal ?? createGoalDraft(source));
-  const [draft, setDraft] = useState(initialDraft);
-  const guard = useLeaveGuard(!isEqual(draft, initialDraft));
-  // Photos arrive asynchronously, so changes are computed from the latest draft.
-  const updateGoal: GoalUpdater = async (getChanges) =>
-    setDraft((current) => ({ ...current, ...getChanges(current) }));
-  const updateDraft = (changes: Partial<GoalDraft>) => updateGoal(() => changes);
+  const { draft, updateDraft, guard } = useDraft<GoalDraft>(goal ?? createGoalDraft(source));
+  const updateGoal: GoalUpdater = async (getChanges) => updateDraft(getChanges);
   const photos = useGoalPhotos(draft.attachments, updateGoal);
 
   return (

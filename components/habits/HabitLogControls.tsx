@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Checkbox } from '~/components/common/Checkbox';
 import { Chip } from '~/components/common/Chip';
@@ -33,11 +34,13 @@ export function HabitLogControls({ habit, progress }: { habit: Habit; progress: 
   if (!isDue) return null;
   const label = t(status === 'lapsed' ? 'habits.undoLapse' : 'habits.logLapse');
   return (
-    <Chip
-      role="button"
-      label={label}
-      accessibilityLabel={`${label}, ${habit.title}`}
-      onPress={toggle.run}
-    />
+    <View className="mr-1.5">
+      <Chip
+        role="button"
+        label={label}
+        accessibilityLabel={`${label}, ${habit.title}`}
+        onPress={toggle.run}
+      />
+    </View>
   );
 }

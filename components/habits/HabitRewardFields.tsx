@@ -7,7 +7,7 @@ import { TextField } from '~/components/common/TextField';
 import type { HabitDraft } from '~/domain/habitDraft';
 import { MAX_TITLE_LENGTH } from '~/domain/titles';
 
-const REWARD_STREAKS = [3, 7, 14, 21, 30, 60, 100, 365];
+const REWARD_STREAKS = [3, 7, 14, 21, 30, 60, 100];
 
 interface HabitRewardFieldsProps {
   draft: HabitDraft;

@@ -1,22 +1,28 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PressableScale } from '~/components/common/PressableScale';
 import { RowContent, type RowContentProps } from '~/components/common/RowContent';
+
+const MIN_TEXT_WIDTH = 84;
+/** An IconBadge and the gap after it. */
+const BADGE_WIDTH = 52;
 
 interface SplitRowProps extends PropsWithChildren<RowContentProps> {
   onPress(): void;
 }
 
-/** A row whose text is one control and whose `children` are separate controls. */
+/**
+ * A row whose text is one control and whose `children` are separate controls. They wrap onto their
+ * own line when they would leave the text too narrow.
+ */
 export function SplitRow({ onPress, children, ...content }: SplitRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * fontScale + (content.icon ? BADGE_WIDTH : 0);
+
   return (
     <View className="-mr-1.5 flex-row flex-wrap items-center justify-end gap-x-1.5">
-      {/* The controls wrap onto their own line when they would leave the text less than its basis. */}
-      <PressableScale
-        onPress={onPress}
-        className={`grow ${content.icon ? 'basis-36' : 'basis-[88px]'}`}
-      >
+      <PressableScale onPress={onPress} className="shrink grow" style={{ flexBasis }}>
         <RowContent {...content} />
       </PressableScale>
       <View className="flex-row items-center gap-1">{children}</View>

@@ -110,7 +110,7 @@ describe('Today', () => {
 
     await pressControl('Walk', 'checkbox');
 
-    expect(screen.getByText('You’ve earned your reward')).toBeOnTheScreen();
+    expect(screen.getByText('Reward earned')).toBeOnTheScreen();
   });
 
   it('hides the first steps once something is planned', async () => {

@@ -38,7 +38,10 @@ export const scenes: Scene[] = [
   createSampleScene('goal-key-result', '/goals/sample-evenings', (page) =>
     pressControl(page, /^Dinners/),
   ),
-  createSampleScene('goal-photo-limit', '/goals/sample-evenings', (page) => addPhotos(page, 11)),
+  createSampleScene('goal-photo-limit', '/goals/sample-evenings', async (page) => {
+    await addPhotos(page, 11);
+    await getText(page, /^A goal holds/).scrollIntoViewIfNeeded();
+  }),
   createSampleScene('goal-photo-denied', '/goals/sample-dentist', async (page) => {
     await page.evaluate(() => {
       window.cirroServices.photoPicker.pickPhotos = async () => ({ status: 'denied' });
