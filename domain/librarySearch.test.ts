@@ -5,6 +5,7 @@ function createItem(id, fields) {
     id,
     type: 'book',
     title: '',
+    creators: [],
     topics: ['sleep'],
     premises: [],
     takeaways: [],

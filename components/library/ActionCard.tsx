@@ -7,6 +7,11 @@ import { Button } from '~/components/common/Button';
 import { Card } from '~/components/common/Card';
 import type { LibraryAction } from '~/domain/library';
 
+const EDITORS = [
+  { labelKey: 'makeHabit', pathname: '/habits/edit' },
+  { labelKey: 'makeGoal', pathname: '/goals/edit' },
+] as const;
+
 interface ActionCardProps {
   action: LibraryAction;
   /** Identifies the action to the habit and goal editors. */
@@ -21,22 +26,17 @@ export function ActionCard({ action: { title, detail }, sourceId }: ActionCardPr
       <AppText variant="button">{title}</AppText>
       <AppText color="textMuted">{detail}</AppText>
       <View className="mt-2 flex-row flex-wrap gap-2.5">
-        <Button
-          variant="outlined"
-          size="compact"
-          className="grow"
-          label={t('library.item.makeHabit')}
-          accessibilityLabel={t('library.item.makeHabitFrom', { title })}
-          onPress={() => router.navigate({ pathname: '/habits/edit', params: { sourceId } })}
-        />
-        <Button
-          variant="outlined"
-          size="compact"
-          className="grow"
-          label={t('library.item.makeGoal')}
-          accessibilityLabel={t('library.item.makeGoalFrom', { title })}
-          onPress={() => router.navigate({ pathname: '/goals/edit', params: { sourceId } })}
-        />
+        {EDITORS.map(({ labelKey, pathname }) => (
+          <Button
+            key={pathname}
+            variant="outlined"
+            size="compact"
+            className="grow"
+            label={t(`library.item.${labelKey}`)}
+            accessibilityLabel={t(`library.item.${labelKey}From`, { title })}
+            onPress={() => router.navigate({ pathname, params: { sourceId } })}
+          />
+        ))}
       </View>
     </Card>
   );
