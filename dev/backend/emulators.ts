@@ -84,6 +84,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await new Promise<void>((resolve, reject) => {
     createInterface(stdout).on('line', (line) => {
       if (line.includes('All emulators ready')) resolve();
+      // The Auth emulator prints verification and password reset links in place of sending them.
+      if (line.includes('/emulator/action')) console.log(line);
     });
     once(emulators, 'exit').then(
       () => reject(new Error(`The Firebase emulators exited. See ${LOG_FILE_NAME}.`)),

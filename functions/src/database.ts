@@ -34,7 +34,7 @@ export interface PasskeyDocument {
   /** COSE key in base64url. */
   publicKey: string;
   counter: number;
-  wasEmailUnverified: boolean;
+  emailHash: string | null;
   createdAt: string;
   lastUsedAt: string | null;
 }

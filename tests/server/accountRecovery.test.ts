@@ -41,6 +41,7 @@ describe('code sign-in to an account whose address is unverified', () => {
   it('deletes earlier passkeys', async () => {
     const user = await createUser();
     const { authenticator } = await registerPasskey(user);
+    await adminAuth.updateUser(user.uid, { emailVerified: false });
 
     const session = await exchangeCustomToken(await verifyAddressByCode(user.email));
 
@@ -97,30 +98,5 @@ describe('code sign-in to an account whose address is verified', () => {
 
     expect(await signInWithPassword(user)).toMatchObject({ uid: user.uid });
     expect(await signInWithPasskey(authenticator)).toMatchObject({ uid: user.uid });
-  });
-});
-
-describe('password reset', () => {
-  async function resetPasswordAfterRegistration({ emailVerified }) {
-    const user = await createUser();
-    await adminAuth.updateUser(user.uid, { emailVerified });
-    const { authenticator } = await registerPasskey(user);
-    await waitForNextSecond();
-    await adminAuth.updateUser(user.uid, { password: randomUUID() });
-    return { uid: user.uid, authenticator };
-  }
-
-  it('revokes a passkey that was added while the address was unverified', async () => {
-    const { authenticator } = await resetPasswordAfterRegistration({ emailVerified: false });
-
-    await expect(signInWithPasskey(authenticator)).rejects.toMatchObject({
-      code: 'passkeyRejected',
-    });
-  });
-
-  it('keeps a passkey that was added while the address was verified', async () => {
-    const { uid, authenticator } = await resetPasswordAfterRegistration({ emailVerified: true });
-
-    expect(await signInWithPasskey(authenticator)).toMatchObject({ uid });
   });
 });

@@ -5,7 +5,7 @@ import { callFunction } from '~/dev/backend/emulatorClient';
 
 import { countSequentialOutcomes } from './support/outcomes';
 import { createAuthenticator, registerPasskey, signInWithPasskey } from './support/passkeys';
-import { createUser } from './support/users';
+import { createUniqueEmail, createUser } from './support/users';
 
 const REJECTED = { status: 400, code: 'passkeyRejected' };
 
@@ -16,9 +16,31 @@ beforeEach(async () => {
   ({ authenticator, passkeyId } = await registerPasskey(user));
 });
 
+describe('with an unverified address', () => {
+  const UNVERIFIED = { status: 409, code: 'emailUnverified' };
+
+  beforeEach(() => adminAuth.updateUser(user.uid, { emailVerified: false }));
+
+  it('refuses a registration', async () => {
+    await expect(callFunction('startPasskeyRegistration', {}, user)).rejects.toMatchObject(
+      UNVERIFIED,
+    );
+  });
+
+  it('issues no custom token', async () => {
+    await expect(signInWithPasskey(authenticator)).rejects.toMatchObject(UNVERIFIED);
+  });
+});
+
 describe('sign-in', () => {
   it("returns a token for the passkey's account", async () => {
     expect(await signInWithPasskey(authenticator)).toMatchObject({ uid: user.uid });
+  });
+
+  it('rejects a passkey that was added under another address', async () => {
+    await adminAuth.updateUser(user.uid, { email: createUniqueEmail(), emailVerified: true });
+
+    await expect(signInWithPasskey(authenticator)).rejects.toMatchObject(REJECTED);
   });
 
   it('rejects a signature by another key', async () => {

@@ -9,9 +9,11 @@ import { ApiError } from '../http/apiError.ts';
 import { defineUserOperation } from '../http/operations.ts';
 import { enforceRateLimit } from '../http/rateLimit.ts';
 import {
+  assertEmailVerified,
   CHALLENGE_LIFETIME_MS,
   consumeChallenge,
   getPasskeyReference,
+  hashVerifiedEmail,
   queryPasskeys,
   rejectPasskey,
   saveChallenge,
@@ -40,6 +42,7 @@ export const startPasskeyRegistration = defineUserOperation(
     const { PASSKEY_RP_ID } = readEnvironment('passkey');
     await enforceRateLimit('passkeyRegistrations', uid);
     const [user, passkeys] = await Promise.all([getAuth().getUser(uid), queryPasskeys(uid).get()]);
+    assertEmailVerified(user);
     assertBelowPasskeyLimit(passkeys.size);
 
     const userName = user.email ?? user.phoneNumber ?? RELYING_PARTY_NAME;
@@ -62,7 +65,6 @@ export const finishPasskeyRegistration = defineUserOperation(
   async ({ challengeId, credential }, uid) => {
     const { PASSKEY_RP_ID, PASSKEY_ORIGINS } = readEnvironment('passkey');
     const createdAt = new Date().toISOString();
-    const user = await getAuth().getUser(uid);
     const { verified, registrationInfo } = await verifyRegistrationResponse({
       response: { ...credential, clientExtensionResults: {} },
       expectedChallenge: await consumeChallenge(challengeId, uid),
@@ -76,7 +78,7 @@ export const finishPasskeyRegistration = defineUserOperation(
       credentialId: registrationInfo.credential.id,
       publicKey: Buffer.from(registrationInfo.credential.publicKey).toString('base64url'),
       counter: registrationInfo.credential.counter,
-      wasEmailUnverified: user.email !== undefined && !user.emailVerified,
+      emailHash: hashVerifiedEmail(await getAuth().getUser(uid)),
       createdAt,
       lastUsedAt: null,
     });

@@ -4,7 +4,6 @@ import {
 } from '@simplewebauthn/server';
 import { getAuth } from 'firebase-admin/auth';
 
-import type { PasskeyDocument } from '../database.ts';
 import { readEnvironment } from '../environment.ts';
 import { getCallerAddress } from '../http/callerAddress.ts';
 import { definePublicOperation } from '../http/operations.ts';
@@ -14,23 +13,10 @@ import {
   CHALLENGE_LIFETIME_MS,
   consumeChallenge,
   getPasskeyReference,
+  hashVerifiedEmail,
   rejectPasskey,
   saveChallenge,
 } from './passkeyStore.ts';
-
-async function isPasskeyRevoked(passkey: PasskeyDocument): Promise<boolean> {
-  const user = await getAuth().getUser(passkey.uid).catch(ignoreUserNotFound);
-  // A custom token for a deleted uid would recreate the account.
-  if (!user) return true;
-
-  // The owner of an unverified address can also claim the account by a password reset, which
-  // calls no function but advances `tokensValidAfterTime`.
-  return (
-    passkey.wasEmailUnverified &&
-    user.tokensValidAfterTime !== undefined &&
-    Date.parse(user.tokensValidAfterTime) > Date.parse(passkey.createdAt)
-  );
-}
 
 export const startPasskeySignIn = definePublicOperation(
   'startPasskeySignIn',
@@ -70,10 +56,9 @@ export const finishPasskeySignIn = definePublicOperation(
     // A wrong signature does not throw.
     if (!verified) rejectPasskey();
 
-    if (await isPasskeyRevoked(passkey)) {
-      await reference.delete();
-      rejectPasskey();
-    }
+    // A custom token for a deleted uid would recreate the account.
+    const user = await getAuth().getUser(passkey.uid).catch(ignoreUserNotFound);
+    if (!user || hashVerifiedEmail(user) !== passkey.emailHash) rejectPasskey();
     await reference.update({
       counter: authenticationInfo.newCounter,
       lastUsedAt: new Date().toISOString(),

@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { computeSha256 } from '../cryptography.ts';
@@ -19,6 +20,20 @@ export function getPasskeyReference(credentialId: string) {
 
 export function queryPasskeys(uid: string) {
   return getPasskeys().where('uid', '==', uid);
+}
+
+/**
+ * A passkey yields custom tokens, which Firebase cannot revoke when the owner of an unverified
+ * address claims the account.
+ */
+export function assertEmailVerified({ email, emailVerified }: UserRecord): void {
+  if (email !== undefined && !emailVerified) throw new ApiError('emailUnverified');
+}
+
+/** Binds a passkey to an address, so that it stops working if the account takes another one. */
+export function hashVerifiedEmail(user: UserRecord): string {
+  assertEmailVerified(user);
+  return computeSha256(`${user.uid}:${user.email ?? ''}`);
 }
 
 /** Stores `challenge` and returns its id. `uid` is null for a sign-in. */

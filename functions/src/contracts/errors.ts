@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
   invalidCode: 400,
   passkeyRejected: 400,
   passkeyLimitReached: 409,
+  emailUnverified: 409,
   deliveryFailed: 502,
 
   consentRequired: 412,

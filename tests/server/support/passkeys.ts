@@ -3,6 +3,7 @@ import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto'
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 import { PREVIEW_PORT } from '~/dev/backend/addresses';
+import { adminAuth } from '~/dev/backend/adminSdk';
 import { callFunction, type Session } from '~/dev/backend/emulatorClient';
 
 import { exchangeCustomToken } from './users';
@@ -83,11 +84,13 @@ export function createAuthenticator(credentialId = randomBytes(16)) {
   return { credentialId, createAttestation, createAssertion };
 }
 
+/** Marks the address of `session` as verified and registers a passkey for it. */
 export async function registerPasskey(
   session: Session,
   authenticator = createAuthenticator(),
   attestationOptions = {},
 ) {
+  await adminAuth.updateUser(session.uid, { emailVerified: true });
   const { challengeId, options } = await callFunction('startPasskeyRegistration', {}, session);
   const credential = authenticator.createAttestation(options.challenge, attestationOptions);
   const { passkeyId } = await callFunction(
