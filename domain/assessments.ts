@@ -73,6 +73,18 @@ export function buildAssessmentResult(
   };
 }
 
+/** Selects the advice that follows a result. A self-harm answer outranks any total. */
+export function chooseAdvice({
+  instrument,
+  total,
+  rangeLabel,
+  selfHarmFlag,
+}: Unsaved<AssessmentResult>) {
+  if (selfHarmFlag) return 'selfHarm';
+  if (rangeLabel === 'high') return 'exhausted';
+  return total >= (INSTRUMENTS[instrument].followUpThreshold ?? Infinity) ? 'followUp' : 'lower';
+}
+
 /** Rounds a total, or a difference of totals, for display. */
 export function roundScore(score: number): number {
   return round(score, 1);

@@ -9,7 +9,7 @@ import { instantSchema, localDateSchema, recordSchema, type Unsaved } from './re
 
 /** The editor's limit on visible text. A longer imported or restored entry is kept whole. */
 export const MAX_JOURNAL_TEXT_LENGTH = 100_000;
-export const MAX_JOURNAL_TAG_LENGTH = 30;
+export const MAX_TAG_INPUT_LENGTH = 60;
 export const JOURNAL_TEMPLATE_IDS = ['gratitude', 'worry', 'thoughtRecord'] as const;
 
 export const journalEntrySchema = recordSchema.extend({
@@ -34,8 +34,12 @@ export function isBlankDraft(draft: JournalDraft): boolean {
   return !draft.title?.trim() && !containsText(draft.bodyHtml);
 }
 
-export function normalizeTag(label: string): string {
-  return label.replace(/^\s*#/, '').trim().replace(/\s+/g, ' ').toLowerCase();
+/** Splits `input` at commas and hash signs into lower-case tags. */
+export function parseTags(input: string): string[] {
+  return input
+    .split(/[,#]/)
+    .map((tag) => tag.trim().replace(/\s+/g, ' ').toLowerCase())
+    .filter(Boolean);
 }
 
 /** Returns the tags of `entries`, the most used first. */

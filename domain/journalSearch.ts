@@ -3,6 +3,9 @@ import { createSearchMatcher, normalizeForSearch } from '~/utils/text';
 import type { JournalEntry } from './journal';
 import { convertHtmlToText } from './journalHtml';
 
+/** The number of typical entries that can be indexed within a frame. */
+export const INDEX_BATCH_SIZE = 50;
+
 const EXCERPT_WORD_COUNT = 40;
 /** A match in the first words is visible without moving the start of the excerpt. */
 const VISIBLE_WORD_COUNT = 12;
@@ -40,10 +43,14 @@ export function searchJournal(
 
 /** Returns the start of the text, or the part around the first word of `query`. */
 export function createExcerpt(bodyHtml: string, query: string): string {
-  const words = convertHtmlToText(bodyHtml).split(/\s+/);
+  // Each word keeps the space or line break that follows it.
+  const words = convertHtmlToText(bodyHtml).match(/\S+\s?/g) ?? [];
   const [queryWord = ''] = normalizeForSearch(query).trim().split(/\s+/);
   const matchIndex = words.findIndex((word) => normalizeForSearch(word).includes(queryWord));
   const startIndex = matchIndex < VISIBLE_WORD_COUNT ? 0 : matchIndex - CONTEXT_WORD_COUNT;
-  const excerpt = words.slice(startIndex, startIndex + EXCERPT_WORD_COUNT).join(' ');
+  const excerpt = words
+    .slice(startIndex, startIndex + EXCERPT_WORD_COUNT)
+    .join('')
+    .trimEnd();
   return startIndex > 0 ? `…${excerpt}` : excerpt;
 }

@@ -14,7 +14,7 @@ export const SAFETY_PLAN_STEPS = [
 export const SAFETY_PLAN_SECTIONS = [...SAFETY_PLAN_STEPS, 'reasons'] as const;
 export const MAX_SAFETY_PLAN_TEXT_LENGTH = 300;
 
-const CONTACT_SECTIONS = ['distractions', 'supporters', 'professionals'] as const;
+const CONTACT_SECTIONS: SafetyPlanSection[] = ['distractions', 'supporters', 'professionals'];
 const MIN_PHONE_DIGIT_COUNT = 3;
 const MAX_PHONE_DIGIT_COUNT = 15;
 /** Dialling drops these characters, which would call a different number. */
@@ -31,15 +31,14 @@ export const safetyPlanItemSchema = recordSchema.extend({
 
 export type SafetyPlanItem = z.infer<typeof safetyPlanItemSchema>;
 export type SafetyPlanSection = SafetyPlanItem['section'];
-export type ContactSection = (typeof CONTACT_SECTIONS)[number];
 
 export interface SafetyPlanFields {
   text: string;
   phoneNumber: string;
 }
 
-export function isContactSection(section: SafetyPlanSection): section is ContactSection {
-  return CONTACT_SECTIONS.some((contactSection) => contactSection === section);
+export function isContactSection(section: SafetyPlanSection): boolean {
+  return CONTACT_SECTIONS.includes(section);
 }
 
 function isDiallable(phoneNumber: string): boolean {

@@ -22,11 +22,11 @@ export function toggleTimer(kind: TimerKind): Promise<void> {
   });
 }
 
-/** Removes the timer, if any. A focus session is logged first, so an interruption loses nothing. */
-export async function endTimer(kind: TimerKind): Promise<void> {
+/** Ends the timer, if any, as of `endMs`. Its session is logged first, so an interruption loses nothing. */
+export async function endTimer(kind: TimerKind, endMs: number): Promise<void> {
   const timer = activeTimerStore.findRecord(kind);
   if (!timer) return;
-  const session = kind === 'focus' ? buildFocusSession(timer, Date.now()) : undefined;
+  const session = kind === 'focus' ? buildFocusSession(timer, endMs) : undefined;
   if (session) await focusSessionStore.save(session);
   await activeTimerStore.remove([kind]);
 }

@@ -1,5 +1,6 @@
 import type { AppConfig } from '../appConfig';
+import { createBellPlayer } from '../bellPlayer';
 
 export function createReflectionServices(_config: AppConfig) {
-  return {};
+  return { bellPlayer: createBellPlayer() };
 }

@@ -1,5 +1,7 @@
 import type { AppConfig } from '~/services/appConfig';
 
+import { browserBellPlayer } from '../browserBellPlayer';
+
 export function createBrowserReflectionServices(_config: AppConfig) {
-  return {};
+  return { bellPlayer: browserBellPlayer };
 }

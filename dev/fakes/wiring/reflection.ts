@@ -1,3 +1,5 @@
+import { createFakeBellPlayer } from '../fakeBellPlayer';
+
 export function createFakeReflectionServices() {
-  return {};
+  return { bellPlayer: createFakeBellPlayer() };
 }

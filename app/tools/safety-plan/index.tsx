@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '~/components/common/AppText';
+import { EmptyState } from '~/components/common/EmptyState';
+import { InlineNotice } from '~/components/common/InlineNotice';
+import { Screen } from '~/components/common/Screen';
+import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
+import { PlanSectionCard } from '~/components/safetyPlan/PlanSectionCard';
+import { SAFETY_PLAN_STEPS } from '~/domain/safetyPlan';
+import { useIsEmpty } from '~/hooks/useCollection';
+import { safetyPlanItemStore } from '~/stores/safetyPlan';
+
+export default function SafetyPlanRoute() {
+  const { t } = useTranslation();
+  const isEmpty = useIsEmpty(safetyPlanItemStore);
+
+  return (
+    <Screen title={t('safetyPlan.title')}>
+      <InlineNotice
+        tone="danger"
+        icon={LifeBuoy}
+        message={t('safetyPlan.urgent.message')}
+        action={{ label: t('safetyPlan.urgent.action'), onPress: () => router.navigate('/crisis') }}
+      />
+      <UnreadableDataNotice />
+      {isEmpty ? (
+        <EmptyState
+          expression="resting"
+          title={t('safetyPlan.empty.title')}
+          message={t('safetyPlan.empty.message')}
+          action={{
+            label: t('safetyPlan.empty.action'),
+            onPress: () => router.navigate('/tools/safety-plan/edit'),
+          }}
+        />
+      ) : (
+        <>
+          <AppText color="textMuted">{t('safetyPlan.intro')}</AppText>
+          {SAFETY_PLAN_STEPS.map((section, index) => (
+            <PlanSectionCard key={section} section={section} stepNumber={index + 1} />
+          ))}
+          <PlanSectionCard section="reasons" />
+        </>
+      )}
+      <InlineNotice tone="primary" icon={Lock} message={t('safetyPlan.privacy')} />
+      <AppText variant="secondary" color="textMuted">
+        {t('safetyPlan.source')}
+      </AppText>
+    </Screen>
+  );
+}
