@@ -1,7 +1,7 @@
 import { getDurationSeconds } from '~/domain/library';
 import originalVideos from '~/assets/data/library/originals.json';
 
-import { expect, openApp, test } from './support/app';
+import { expect, getText, openApp, test } from './support/app';
 
 for (const video of originalVideos) {
   test(`plays ${video.id} with the duration of its captions`, async ({ page }) => {
@@ -14,3 +14,12 @@ for (const video of originalVideos) {
     await expect(player).toHaveJSProperty('duration', getDurationSeconds(video));
   });
 }
+
+test('keeps the focus in the search field while the results change', async ({ page }) => {
+  await openApp(page, '/library');
+
+  await page.getByRole('searchbox').pressSequentially('andres');
+
+  await expect(getText(page, 'Andrés Iniesta')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
