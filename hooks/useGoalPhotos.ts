@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '~/context/ServicesContext';
 import { MAX_GOAL_PHOTO_COUNT, type GoalUpdater } from '~/domain/goals';
-import { photoPicker } from '~/services/photoPicker';
 import { listUnattachedPhotos } from '~/stores/goals';
 import { createTaskQueue } from '~/utils/taskQueue';
 

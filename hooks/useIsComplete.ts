@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { StoredRecord } from '~/domain/records';
-import { Collection } from '~/stores/persistence/Collection';
+import type { Collection } from '~/stores/persistence/Collection';
 
 /** True when every partition of `collection` is loaded and readable. */
 export function useIsComplete(collection: Collection<StoredRecord>): boolean {

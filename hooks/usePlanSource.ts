@@ -6,7 +6,7 @@ import { findLibraryItem } from '~/domain/libraryContent';
 import type { StoredRecord } from '~/domain/records';
 import { convertToTitle } from '~/domain/titles';
 import { journalEntryStore } from '~/stores/journalEntries';
-import { Collection } from '~/stores/persistence/Collection';
+import type { Collection } from '~/stores/persistence/Collection';
 import { lifeItemStore } from '~/stores/planner';
 
 import { useRecord } from './useCollection';

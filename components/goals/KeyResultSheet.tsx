@@ -29,7 +29,7 @@ export function KeyResultSheet({ goal, id, onUpdate, onClose }: KeyResultSheetPr
     target: String(keyResult?.target ?? ''),
   };
   const [texts, setTexts] = useState(initialTexts);
-  const parsedResult = parseKeyResult(id, texts, keyResult?.baseline);
+  const parsedResult = parseKeyResult(id, texts);
 
   return (
     <GoalItemSheet

@@ -8,7 +8,7 @@ import type { StoredRecord } from '~/domain/records';
 import type { TimelineItem } from '~/domain/timeline';
 import { useToday } from '~/hooks/useToday';
 import { habitLogStore } from '~/stores/habits';
-import { Collection } from '~/stores/persistence/Collection';
+import type { Collection } from '~/stores/persistence/Collection';
 import { routineCompletionStore } from '~/stores/planner';
 
 function useDoneCount<Item extends StoredRecord>(

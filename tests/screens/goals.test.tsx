@@ -22,6 +22,7 @@ describe('goal editor', () => {
     enterText('Title', 'Run');
     enterText('Specific', 'Five kilometres');
     await pressControl('WOOP', 'radio');
+    await pressControl(/Obstacle/);
     enterText('Obstacle', 'Rain');
     await pressControl('Save goal');
 
