@@ -1,1 +1,5 @@
-export function useAccountEffects(): void {}
+import { useSessionSync } from '../useSessionSync';
+
+export function useAccountEffects(): void {
+  useSessionSync();
+}

@@ -1,1 +1,3 @@
-export const accountCollections = [];
+import { aiConsentStore, pendingRevocationStore } from '../aiConsent';
+
+export const accountCollections = [aiConsentStore, pendingRevocationStore];

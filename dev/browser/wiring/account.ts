@@ -1,5 +1,11 @@
 import type { AppConfig } from '~/services/appConfig';
+import { createServerClients } from '~/services/createServerClients';
+import { loadAuthSdk } from '~/services/firebase';
+import { createNetworkMonitor } from '~/services/networkMonitor';
 
-export function createBrowserAccountServices(_config: AppConfig) {
-  return {};
+export function createBrowserAccountServices(config: AppConfig) {
+  return {
+    ...createServerClients(config, () => loadAuthSdk().browserLocalPersistence),
+    networkMonitor: createNetworkMonitor(),
+  };
 }

@@ -1,3 +1,11 @@
+import { createFakeAuthClient } from '../fakeAuthClient';
+import { createFakeFunctionClient } from '../fakeFunctionClient';
+import { createFakeNetworkMonitor } from '../fakeNetworkMonitor';
+
 export function createFakeAccountServices() {
-  return {};
+  return {
+    authClient: createFakeAuthClient(),
+    functionClient: createFakeFunctionClient(),
+    networkMonitor: createFakeNetworkMonitor(),
+  };
 }

@@ -1,0 +1,11 @@
+import type { Persistence } from 'firebase/auth';
+
+import type { AppConfig } from './appConfig';
+import { createAuthClient } from './authClient';
+import { createFunctionClient } from './functionClient';
+
+/** Returns the services that share one Firebase session. */
+export function createServerClients(config: AppConfig, getPersistence: () => Persistence) {
+  const authClient = createAuthClient(config, getPersistence);
+  return { authClient, functionClient: createFunctionClient(config, authClient) };
+}
