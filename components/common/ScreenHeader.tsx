@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
@@ -10,6 +10,8 @@ import { navigateBack } from '~/utils/navigation';
 import { AppText } from './AppText';
 import { HelpButton } from './HelpButton';
 import { IconButton } from './IconButton';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -28,6 +30,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const pageTitleVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'body' : 'section';
 
   return (
     <View className="min-h-16 flex-row items-center px-5 py-2.5" style={{ marginTop: insets.top }}>
@@ -43,8 +46,11 @@ export function ScreenHeader({
         {title ? (
           <AppText
             role="heading"
-            variant={exit === 'none' ? 'title' : 'section'}
+            variant={exit === 'none' ? 'title' : pageTitleVariant}
+            font={exit === 'none' ? 'semibold' : 'medium'}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           >
             {title}
