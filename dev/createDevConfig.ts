@@ -7,6 +7,8 @@ export function createDevConfig(host: string): AppConfig {
   return {
     firebase: { apiKey: PROJECT_ID, projectId: PROJECT_ID, appId: PROJECT_ID },
     functionsUrl: `http://${host}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`,
+    // The local backend's passkeys belong to `localhost`, which only the browser preview can use.
+    passkeyDomain: host === 'localhost' ? host : undefined,
     endpoints: {
       authUrl: `http://${host}:${EMULATOR_PORTS.auth}`,
       firestoreHost: host,

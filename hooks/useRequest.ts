@@ -2,24 +2,23 @@ import { useEffect, useRef, useState } from 'react';
 
 import { getRequestErrorCode, type RequestErrorCode } from '~/domain/requestErrors';
 
-interface RequestState {
-  isPending: boolean;
-  /** The failure of the last request. A cancellation is not a failure. */
-  errorCode?: RequestErrorCode;
-}
+import { useRequestErrorCode } from './useRequestErrorCode';
 
-export type RequestHandle = ReturnType<typeof useRequest>;
-
-/** Runs one cancellable server request at a time. Unmounting cancels it. */
+/**
+ * Runs one cancellable server request at a time. Unmounting cancels it. `errorCode` is the failure
+ * of the last request, and a cancellation is not a failure.
+ */
 export function useRequest() {
-  const [state, setState] = useState<RequestState>({ isPending: false });
+  const [isPending, setIsPending] = useState(false);
+  const [errorCode, setErrorCode] = useRequestErrorCode();
   const controllerRef = useRef<AbortController>(undefined);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function finishRequest(errorCode?: RequestErrorCode) {
+  function finishRequest(failureCode?: RequestErrorCode) {
     controllerRef.current = undefined;
-    setState({ isPending: false, errorCode: errorCode === 'cancelled' ? undefined : errorCode });
+    setIsPending(false);
+    setErrorCode(failureCode === 'cancelled' ? undefined : failureCode);
   }
 
   /** Ignores the call while a request is pending, and never rejects. */
@@ -27,9 +26,10 @@ export function useRequest() {
     if (controllerRef.current) return;
     const controller = new AbortController();
     controllerRef.current = controller;
-    setState({ isPending: true });
-    const errorCode = await request(controller.signal).then(() => undefined, getRequestErrorCode);
-    if (!controller.signal.aborted) finishRequest(errorCode);
+    setIsPending(true);
+    setErrorCode(undefined);
+    const failureCode = await request(controller.signal).then(() => undefined, getRequestErrorCode);
+    if (!controller.signal.aborted) finishRequest(failureCode);
   }
 
   /** Aborts the pending request and clears `errorCode`. */
@@ -38,5 +38,5 @@ export function useRequest() {
     finishRequest();
   }
 
-  return { ...state, run, cancel };
+  return { isPending, errorCode, run, cancel };
 }

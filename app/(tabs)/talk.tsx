@@ -1,8 +1,49 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { OfflineNotice } from '~/components/account/OfflineNotice';
+import { ChatSignInPrompt } from '~/components/chat/ChatSignInPrompt';
+import { ConversationStarters } from '~/components/chat/ConversationStarters';
+import { ThreadCard } from '~/components/chat/ThreadCard';
+import { ThreadOptionsSheet } from '~/components/chat/ThreadOptionsSheet';
+import { LoadingState } from '~/components/common/LoadingState';
+import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
+import { SectionHeader } from '~/components/common/SectionHeader';
+import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
+import { sortThreads, type ChatThread } from '~/domain/chat';
+import { useIsChatLoaded } from '~/hooks/useChatThread';
+import { useRecords } from '~/hooks/useCollection';
+import { useSession } from '~/hooks/useSession';
+import { chatThreadStore } from '~/stores/chat';
 
 export default function TalkRoute() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.talk')} exit="none" />;
+  const isAnonymous = useSession().status === 'signedOut';
+  const isLoaded = useIsChatLoaded();
+  const records = useRecords(chatThreadStore);
+  const threads = useMemo(() => (isLoaded ? sortThreads(records) : []), [isLoaded, records]);
+  const [selectedThread, setSelectedThread] = useState<ChatThread>();
+
+  return (
+    <Screen title={t('common.tabs.talk')} exit="none" layout="fixed">
+      <RecordList
+        data={threads}
+        renderItem={({ item }) => <ThreadCard thread={item} onOpenOptions={setSelectedThread} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <UnreadableDataNotice />
+            {!isAnonymous && <OfflineNotice message={t('chat.composer.offline')} />}
+            {isAnonymous ? <ChatSignInPrompt /> : <ConversationStarters />}
+            {!isLoaded && <LoadingState />}
+            {threads.length > 0 && <SectionHeader title={t('chat.threads.title')} />}
+          </View>
+        }
+      />
+      {selectedThread && (
+        <ThreadOptionsSheet thread={selectedThread} onClose={() => setSelectedThread(undefined)} />
+      )}
+    </Screen>
+  );
 }

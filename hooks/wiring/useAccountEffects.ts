@@ -1,5 +1,7 @@
+import { useAiConsentSync } from '../useAiConsentSync';
 import { useSessionSync } from '../useSessionSync';
 
 export function useAccountEffects(): void {
   useSessionSync();
+  useAiConsentSync();
 }

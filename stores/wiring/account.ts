@@ -1,3 +1,9 @@
 import { aiConsentStore, pendingRevocationStore } from '../aiConsent';
+import { chatMessageStore, chatThreadStore } from '../chat';
 
-export const accountCollections = [aiConsentStore, pendingRevocationStore];
+export const accountCollections = [
+  aiConsentStore,
+  pendingRevocationStore,
+  chatThreadStore,
+  chatMessageStore,
+];

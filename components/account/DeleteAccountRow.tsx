@@ -1,0 +1,73 @@
+import { router, useNavigation } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceRow } from '~/components/common/ChoiceRow';
+import { ConfirmDialog } from '~/components/common/ConfirmDialog';
+import { ListGroup } from '~/components/common/ListGroup';
+import { ListRow } from '~/components/common/ListRow';
+import { useServices } from '~/context/ServicesContext';
+import { useRequest } from '~/hooks/useRequest';
+import { useSignOut } from '~/hooks/useSignOut';
+import { pendingRevocationStore } from '~/stores/aiConsent';
+import { navigateBack } from '~/utils/navigation';
+import { showToast } from '~/utils/toast';
+
+import { RequestErrorNotice } from './RequestErrorNotice';
+
+export function DeleteAccountRow({ uid }: { uid: string }) {
+  const { t } = useTranslation();
+  const { functionClient } = useServices();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  const deletion = useRequest();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [shouldDeleteLocalData, setShouldDeleteLocalData] = useState(false);
+
+  // It takes no signal: the server finishes a deletion that it has started.
+  async function deleteAccount() {
+    await functionClient.callFunction('deleteAccount', {});
+    await signOut();
+    await pendingRevocationStore.remove([uid]);
+    showToast(t('account.deletion.done'));
+    // Crisis can have been opened during the request, and must stay open.
+    if (!navigation.isFocused()) return;
+    if (shouldDeleteLocalData) router.replace('/settings/delete-data');
+    else navigateBack();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        title={t('account.deletion.label')}
+        trailingIcon={null}
+        isDestructive
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        isPending={deletion.isPending}
+        title={t('account.deletion.title')}
+        message={t('account.deletion.message')}
+        confirmLabel={t('account.deletion.confirm')}
+        cancelLabel={deletion.isPending ? t('common.close') : undefined}
+        onConfirm={() => deletion.run(deleteAccount)}
+        onClose={() => setIsConfirming(false)}
+      >
+        <ListGroup>
+          <ChoiceRow
+            role="checkbox"
+            title={t('account.deletion.localData')}
+            subtitle={t('account.deletion.localDataHint')}
+            isSelected={shouldDeleteLocalData}
+            onPress={() => setShouldDeleteLocalData(!shouldDeleteLocalData)}
+          />
+        </ListGroup>
+        <RequestErrorNotice errorCode={deletion.errorCode} />
+      </ConfirmDialog>
+    </>
+  );
+}

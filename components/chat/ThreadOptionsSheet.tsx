@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/common/Button';
+import { DeleteButton } from '~/components/common/DeleteButton';
+import { Sheet } from '~/components/common/Sheet';
+import { TextField } from '~/components/common/TextField';
+import type { ChatThread } from '~/domain/chat';
+import { isValidTitle, MAX_TITLE_LENGTH } from '~/domain/titles';
+import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { chatThreadStore, deleteThread } from '~/stores/chat';
+
+interface ThreadOptionsProps {
+  thread: ChatThread;
+  onClose(): void;
+}
+
+// The text is state inside the portal, which passes its parent's props on one render late.
+function RenameForm({ thread, onClose }: ThreadOptionsProps) {
+  const { t } = useTranslation();
+  const [title, setTitle] = useState(thread.title ?? '');
+
+  const renaming = useAsyncAction(async () => {
+    if (!isValidTitle(title)) return;
+    await chatThreadStore.update(thread.id, () => ({ title: title.trim() }));
+    onClose();
+  });
+
+  return (
+    <>
+      <TextField
+        label={t('chat.threads.name')}
+        value={title}
+        characterLimit={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+        onChangeText={setTitle}
+        onSubmitEditing={() => renaming.run()}
+      />
+      <Button
+        label={t('chat.threads.rename')}
+        isDisabled={!isValidTitle(title)}
+        isPending={renaming.isPending}
+        onPress={renaming.run}
+      />
+    </>
+  );
+}
+
+export function ThreadOptionsSheet({ thread, onClose }: ThreadOptionsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen title={t('chat.threads.options')} onClose={onClose}>
+      <RenameForm thread={thread} onClose={onClose} />
+      <DeleteButton
+        label={t('chat.threads.delete')}
+        dialogTitle={t('chat.threads.deleteTitle')}
+        dialogMessage={t('chat.threads.deleteMessage')}
+        onDelete={() => deleteThread(thread.id).then(onClose)}
+      />
+    </Sheet>
+  );
+}

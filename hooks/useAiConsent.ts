@@ -1,0 +1,54 @@
+import { useServices } from '~/context/ServicesContext';
+import { resolveAiConsent, type AiConsent, type ContextCategory } from '~/domain/aiConsent';
+import { abortAllReplies } from '~/stores/activeReplies';
+import {
+  aiConsentStore,
+  getAiConsent,
+  pendingRevocationStore,
+  updateAiConsent,
+} from '~/stores/aiConsent';
+
+import { useSingleton } from './useCollection';
+import { useSession } from './useSession';
+
+/** Returns the choices of the signed-in account, or the defaults if it has made none. */
+export function useAiConsent(): AiConsent {
+  return resolveAiConsent(useSingleton(aiConsentStore), useSession().uid);
+}
+
+export function useAiConsentActions(uid: string) {
+  const { consentClient } = useServices();
+
+  /** Consent applies on the phone only after the server has stored it. */
+  async function grantConsent(providerName: string, signal: AbortSignal): Promise<void> {
+    const grantedAt = new Date().toISOString();
+    const grant = { granted: true, providerName };
+    await pendingRevocationStore.remove([uid]);
+    try {
+      await consentClient.saveConsent(uid, { ...grant, updatedAt: grantedAt }, signal);
+    } catch (error) {
+      // The write can still arrive, so a revocation follows it.
+      await pendingRevocationStore.save({ id: uid, providerName });
+      throw error;
+    }
+    await updateAiConsent(uid, () => ({ ...grant, grantedAt, revokedAt: undefined }));
+  }
+
+  /** Needs no connection: `useAiConsentSync` sends the revocation when there is one. */
+  async function revokeConsent(): Promise<void> {
+    const { providerName } = getAiConsent(uid);
+    abortAllReplies();
+    await updateAiConsent(uid, () => ({ granted: false, revokedAt: new Date().toISOString() }));
+    if (providerName) await pendingRevocationStore.save({ id: uid, providerName });
+  }
+
+  function setContextFlag(category: ContextCategory, isEnabled: boolean): Promise<void> {
+    // A request that is still waiting for its ID token already holds the category.
+    if (!isEnabled) abortAllReplies();
+    return updateAiConsent(uid, ({ contextFlags }) => ({
+      contextFlags: { ...contextFlags, [category]: isEnabled },
+    }));
+  }
+
+  return { grantConsent, revokeConsent, setContextFlag };
+}
