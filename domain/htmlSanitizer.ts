@@ -42,7 +42,7 @@ function serializeText(text: string, { isBold, isItalic, isPreformatted }: TextC
   return isBold ? `<strong>${italicHtml}</strong>` : italicHtml;
 }
 
-/** Builds new HTML from parser events. Of the input, it copies only escaped text and list numbers. */
+/** Builds new HTML from parser events. It copies only escaped text and list numbers. */
 class SanitizingHandler {
   html = '';
   private readonly contexts: TextContext[] = [];
@@ -103,8 +103,8 @@ class SanitizingHandler {
 }
 
 /**
- * Reduces `html` to the journal editor's schema: paragraphs, one heading level, lists, quotes, bold,
- * italic and line breaks. Visible text is kept. HTML that already conforms is returned unparsed.
+ * Reduces `html` to the journal editor's schema: paragraphs, one heading level, lists, quotes,
+ * bold, italic and line breaks. Visible text is kept. Conforming HTML is returned unparsed.
  */
 export function sanitizeHtml(html: string): string {
   if (!UNSUPPORTED_MARKUP.test(html)) return html;

@@ -4,7 +4,7 @@ const LINE_END = /(?:<\/(?:p|h2|li|ul|ol|blockquote)>)+|<br>/g;
 const TAG = /<[^>]*>/g;
 const TEXT_OUTSIDE_TAGS = /(?:^|>)\s*[^<\s]/;
 
-/** Returns the visible text of any `html`, with one line for each block. The result is unescaped. */
+/** Returns the unescaped, visible text of any `html`, with one line for each block. */
 export function convertHtmlToText(html: string): string {
   return sanitizeHtml(html)
     .replace(LINE_END, '\n')

@@ -29,7 +29,7 @@ export function indexJournalEntries(entries: readonly JournalEntry[]): void {
   entries.forEach(getSearchText);
 }
 
-/** Returns the entries that have `tag` and every word of `query`, ignoring case, accents and markup. */
+/** Filters by `tag` and by every word of `query`, ignoring case, accents and markup. */
 export function searchJournal(
   entries: readonly JournalEntry[],
   query: string,
@@ -41,16 +41,26 @@ export function searchJournal(
   return taggedEntries.filter((entry) => matchesQuery(getSearchText(entry)));
 }
 
+/** Returns the index of the first word of `text` that contains `normalizedWord`, or -1. */
+function findWordIndex(text: string, normalizedWord: string): number {
+  const normalizedText = normalizeForSearch(text);
+  const textUpToMatch = normalizedText.slice(0, normalizedText.indexOf(normalizedWord) + 1);
+  return (textUpToMatch.match(/\S+/g) ?? []).length - 1;
+}
+
 /** Returns the start of the text, or the part around the first word of `query`. */
 export function createExcerpt(bodyHtml: string, query: string): string {
+  const text = convertHtmlToText(bodyHtml);
   // Each word keeps the space or line break that follows it.
-  const words = convertHtmlToText(bodyHtml).match(/\S+\s?/g) ?? [];
+  const words = text.match(/\S+\s?/g) ?? [];
   const [queryWord = ''] = normalizeForSearch(query).trim().split(/\s+/);
-  const matchIndex = words.findIndex((word) => normalizeForSearch(word).includes(queryWord));
+  const matchIndex = queryWord === '' ? -1 : findWordIndex(text, queryWord);
   const startIndex = matchIndex < VISIBLE_WORD_COUNT ? 0 : matchIndex - CONTEXT_WORD_COUNT;
   const excerpt = words
     .slice(startIndex, startIndex + EXCERPT_WORD_COUNT)
     .join('')
     .trimEnd();
-  return startIndex > 0 ? `…${excerpt}` : excerpt;
+  if (queryWord === '') return excerpt;
+  // A line break could push the match below the visible lines.
+  return `${startIndex > 0 ? '…' : ''}${excerpt.replaceAll('\n', ' ')}`;
 }

@@ -23,7 +23,7 @@ const UPDATE_INTERVAL_MS = 250;
 
 export type Countdown = ReturnType<typeof useCountdown>;
 
-/** Shows and controls the persisted timer of `kind`. `useTimerCompletion` ends it when it is due. */
+/** Controls the persisted timer of `kind`. `useTimerCompletion` ends it when it is due. */
 export function useCountdown(kind: TimerKind, selectedMinutes: number) {
   const { t } = useTranslation();
   const { bellPlayer } = useServices();

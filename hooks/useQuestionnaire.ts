@@ -16,7 +16,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 export type Questionnaire = ReturnType<typeof useQuestionnaire>;
 
-/** Collects the answers to `instrument`. `result` is available whether or not its write succeeds. */
+/** Collects the answers to `instrument`. `result` is available even if its write fails. */
 export function useQuestionnaire(instrument: InstrumentId) {
   const [resultId] = useState(createId);
   const [answers, setAnswers] = useState<number[]>([]);

@@ -22,7 +22,7 @@ export function toggleTimer(kind: TimerKind): Promise<void> {
   });
 }
 
-/** Ends the timer, if any, as of `endMs`. Its session is logged first, so an interruption loses nothing. */
+/** Ends the timer as of `endMs`. Its session is logged first, so an interruption loses nothing. */
 export async function endTimer(kind: TimerKind, endMs: number): Promise<void> {
   const timer = activeTimerStore.findRecord(kind);
   if (!timer) return;

@@ -11,7 +11,7 @@ import { AffirmationCarousel } from './AffirmationCarousel';
 
 const FILTERS: AffirmationFilter[] = ['all', 'favorites', 'custom', ...AFFIRMATION_THEMES];
 
-/** The filters and the carousel. After a custom line is added or deleted, it shows the custom lines. */
+/** The filters and the carousel. Adding or deleting a custom line selects the `custom` filter. */
 export function AffirmationBrowser() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<AffirmationFilter>('all');

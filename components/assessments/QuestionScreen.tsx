@@ -6,6 +6,7 @@ import { Screen } from '~/components/common/Screen';
 import { StepButtons } from '~/components/common/StepButtons';
 import { StepProgress } from '~/components/common/StepProgress';
 import { INSTRUMENTS } from '~/domain/instruments';
+import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 import type { Questionnaire } from '~/hooks/useQuestionnaire';
 
 import { AnswerOption } from './AnswerOption';
@@ -18,6 +19,7 @@ export function QuestionScreen({ questionnaire }: { questionnaire: Questionnaire
   const { instrument, itemIndex, isLastItem, selectedValue } = questionnaire;
   const { stem, items, options } = INSTRUMENTS[instrument];
   const item = items[itemIndex] ?? '';
+  const isCompact = useIsShortScreen();
 
   return (
     <Screen
@@ -41,21 +43,22 @@ export function QuestionScreen({ questionnaire }: { questionnaire: Questionnaire
         stepCount={items.length}
         label={t('assessments.question', { number: itemIndex + 1, total: items.length })}
       />
-      <View className="my-4 gap-2">
+      <View className={`gap-2 ${isCompact ? 'my-0' : 'my-4'}`}>
         {stem ? <AppText color="textMuted">{stem}</AppText> : null}
         <AppText
           role="heading"
-          variant={item.length > MAX_LARGE_ITEM_LENGTH ? 'heading' : 'question'}
+          variant={isCompact || item.length > MAX_LARGE_ITEM_LENGTH ? 'heading' : 'question'}
         >
           {item}
         </AppText>
       </View>
-      <View role="radiogroup" aria-label={item} className="gap-3">
+      <View role="radiogroup" aria-label={item} className={isCompact ? 'gap-2' : 'gap-3'}>
         {options.map(({ label, value }) => (
           <AnswerOption
             key={value}
             label={label}
             isSelected={value === selectedValue}
+            isCompact={isCompact}
             onSelect={() => questionnaire.selectAnswer(value)}
           />
         ))}

@@ -22,7 +22,7 @@ export function MemoryBoard({
 
   return (
     <TileGrid
-      // A new deck remounts the cards. Otherwise they would show their new faces while turning over.
+      // A new deck remounts the cards, which would otherwise show their new faces as they turn.
       key={cards.join()}
       tileCount={cards.length}
       columnCount={cards.length > MAX_THREE_COLUMN_CARD_COUNT ? 4 : 3}

@@ -17,7 +17,7 @@ interface SequenceTileProps {
   onPress(): void;
 }
 
-/** A highlighted tile grows, gains an outline and is announced, so colour is never the only signal. */
+/** A highlighted tile is larger, outlined and announced, so colour is never the only signal. */
 export function SequenceTile({
   symbol,
   size,
@@ -45,7 +45,7 @@ export function SequenceTile({
         <SymbolTile symbol={symbol} size={size} />
         {isHighlighted && (
           <View
-            className="absolute inset-0 border-[5px] border-text"
+            className="absolute inset-0 border-[5px] border-accent"
             style={{ borderRadius: size * TILE_RADIUS_RATIO }}
           />
         )}

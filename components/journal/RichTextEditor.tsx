@@ -94,6 +94,8 @@ function LoadedEditor({
       toggleFormat: (format) => FORMAT_COMMANDS[format as TextFormat](editor.chain().focus()).run(),
       showPrompts(html) {
         editor.commands.setContent(sanitizeHtml(String(html)), { emitUpdate: false });
+        // Chromium types at the start unless the caret first leaves the reused empty paragraph.
+        editor.view.focus();
         editor.commands.focus(editor.state.doc.child(0).nodeSize + 1);
       },
     }),

@@ -15,6 +15,8 @@ export function createEditorWebViewProps(): DOMProps {
   return {
     useExpoDOMWebView: false,
     injectedJavaScript: ADD_POLICY_SCRIPT,
+    // Android supplies the initial props before the page's scripts run only if this is not empty.
+    injectedJavaScriptBeforeContentLoaded: 'true;',
     onLoadStart({ nativeEvent }) {
       pageUrl ??= nativeEvent.url;
     },

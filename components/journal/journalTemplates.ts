@@ -10,6 +10,6 @@ export function applyTemplate(draft: JournalDraft, templateId: JournalTemplateId
     ...draft,
     title,
     tags: [...new Set([...draft.tags, tag])],
-    bodyHtml: convertPromptsToHtml(prompts),
+    bodyHtml: convertPromptsToHtml(Object.values(prompts)),
   };
 }

@@ -37,7 +37,7 @@ export function ResourceArticle({ resourceId }: { resourceId: ResourceId }) {
           action={{ label: t('resources.helpAction'), onPress: () => router.navigate('/crisis') }}
         />
       )}
-      {page.sections.map(({ heading, body }) => (
+      {Object.values(page.sections).map(({ heading, body }) => (
         <Card key={heading} className="gap-1">
           <AppText role="heading" variant="button" color="accent">
             {heading}

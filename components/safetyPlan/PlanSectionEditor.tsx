@@ -22,7 +22,8 @@ interface PlanSectionEditorProps {
 
 export function PlanSectionEditor({ section, items, form }: PlanSectionEditorProps) {
   const { t } = useTranslation();
-  const ideas: string[] = t(`safetyPlan.sections.${section}.ideas`, { returnObjects: true });
+  const content = t(`safetyPlan.sections.${section}`, { returnObjects: true });
+  const ideas = 'ideas' in content ? Object.values(content.ideas) : [];
   const usedTexts = [form.fields, ...items].map(({ text }) => text);
   const unusedIdeas = ideas.filter((idea) => !usedTexts.includes(idea));
   const listedItems = items.filter(({ id }) => id !== form.editedItem?.id);
@@ -31,11 +32,11 @@ export function PlanSectionEditor({ section, items, form }: PlanSectionEditorPro
     <>
       <View className="mt-1 flex-row items-center gap-3">
         <AppText role="heading" variant="heading" className="flex-1">
-          {t(`safetyPlan.sections.${section}.question`)}
+          {content.question}
         </AppText>
         <IconBadge {...SECTION_BADGES[section]} size={56} isRound />
       </View>
-      <AppText color="textMuted">{t(`safetyPlan.sections.${section}.guidance`)}</AppText>
+      <AppText color="textMuted">{content.guidance}</AppText>
       {listedItems.length > 0 && (
         <ListGroup>
           {listedItems.map((item) => (

@@ -11,7 +11,8 @@ import { MS_PER_MINUTE } from '~/utils/dates';
 
 export function CountdownDial({ countdown }: { countdown: Countdown }) {
   const { t } = useTranslation();
-  const size = useIsShortScreen() ? 184 : 300;
+  const isShortScreen = useIsShortScreen();
+  const size = isShortScreen ? 184 : 300;
   const { status, durationMs, elapsedMs } = countdown;
   const isFinished = status === 'finished';
 
@@ -19,7 +20,7 @@ export function CountdownDial({ countdown }: { countdown: Countdown }) {
     <ProgressRing progress={elapsedMs / durationMs} size={size}>
       <View className="h-[86%] w-[86%] items-center justify-center rounded-full bg-highlight pb-4">
         <Mascot expression={isFinished ? 'default' : 'resting'} size={size * 0.36} />
-        <AppText role="timer" variant="display">
+        <AppText role="timer" variant={isShortScreen ? 'question' : 'display'} font="semibold">
           {isFinished
             ? t('timers.minutes', { minutes: durationMs / MS_PER_MINUTE })
             : formatCountdown(durationMs - elapsedMs)}

@@ -4,30 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '~/components/common/ListGroup';
 import { RowContent } from '~/components/common/RowContent';
-import { Tag } from '~/components/common/Tag';
 import type { FocusSession } from '~/domain/focusSessions';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDate } from '~/utils/dateFormats';
 
+const OUTCOME_BADGES = {
+  completed: { icon: Check, tone: 'success' },
+  endedEarly: { icon: Timer, tone: 'primary' },
+} as const;
+
 export function FocusSessionCard({ session }: { session: FocusSession }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { minutes, completed, localDate } = session;
-  const tone = completed ? 'success' : 'primary';
+  const date = formatRelativeDate(session.localDate, useToday());
+  const outcome = session.completed ? 'completed' : 'endedEarly';
 
   return (
     <ListGroup>
       <RowContent
-        icon={completed ? Check : Timer}
-        tone={tone}
-        title={t('timers.minutes', { minutes })}
-        subtitle={formatRelativeDate(localDate, today)}
-      >
-        <Tag
-          tone={tone}
-          label={t(completed ? 'timers.history.completed' : 'timers.history.endedEarly')}
-        />
-      </RowContent>
+        {...OUTCOME_BADGES[outcome]}
+        title={t('timers.minutes', { minutes: session.minutes })}
+        subtitle={t(`timers.history.${outcome}`, { date })}
+      />
     </ListGroup>
   );
 }

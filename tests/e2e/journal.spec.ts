@@ -92,3 +92,15 @@ test('a starting point puts the caret under its first prompt', async ({ page }) 
     expect.stringMatching(/^<h2>What am I worried about\?<\/h2><p>Rent<\/p><h2>/),
   );
 });
+
+test('the caret and the toolbar stay visible when the space shrinks to that above a keyboard', async ({
+  page,
+}) => {
+  await openBlankPage(page);
+  await pasteIntoJournal(page, 'text/plain', `${'A line\n'.repeat(20)}End`);
+
+  await page.setViewportSize({ width: 320, height: 315 });
+
+  await expect(getText(page, 'End')).toBeInViewport({ ratio: 0.9 });
+  await expect(getControl(page, 'Done')).toBeInViewport({ ratio: 1 });
+});

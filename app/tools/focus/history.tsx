@@ -50,6 +50,8 @@ export default function FocusHistoryRoute() {
   return (
     <Screen title={t('timers.history.title')} layout="fixed">
       <RecordList
+        // No row takes focus, so a hardware keyboard scrolls the list itself.
+        tabIndex={0}
         data={[...sessions].reverse()}
         renderItem={({ item }) => (
           <View className="pt-3">
