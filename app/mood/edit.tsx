@@ -5,13 +5,13 @@ import { MissingRecordScreen } from '~/components/common/MissingRecordScreen';
 import { MoodEntryForm } from '~/components/mood/MoodEntryForm';
 import { buildMoodEntry } from '~/domain/mood';
 import { useIsLoaded, useRecord } from '~/hooks/useCollection';
+import { useLastDefined } from '~/hooks/useLastDefined';
 import { moodEntryStore } from '~/stores/moodEntries';
-import { navigateBack } from '~/utils/navigation';
 
 export default function EditMoodEntryRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const entry = useRecord(moodEntryStore, id);
+  const entry = useLastDefined(useRecord(moodEntryStore, id));
   const isLoaded = useIsLoaded(moodEntryStore);
   const title = t('mood.checkIn.editTitle');
 
@@ -24,7 +24,6 @@ export default function EditMoodEntryRoute() {
       title={title}
       initialDraft={{ score, feelings, note, timestamp: entry }}
       onSave={(draft) => moodEntryStore.save(buildMoodEntry(entry.id, draft))}
-      onSaved={navigateBack}
       onDelete={() => moodEntryStore.remove([entry.id])}
     />
   );

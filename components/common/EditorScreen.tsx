@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import type { LeaveGuard } from '~/hooks/useLeaveGuard';
@@ -15,6 +15,7 @@ interface EditorScreenProps extends PropsWithChildren {
   saveLabel: string;
   isValid: boolean;
   guard: LeaveGuard;
+  backdrop?: ReactNode;
   onSave(): Promise<void>;
   /** Navigates away after a successful save. The default goes back. */
   onSaved?(): void;
@@ -27,6 +28,7 @@ export function EditorScreen({
   saveLabel,
   isValid,
   guard,
+  backdrop,
   onSave,
   onSaved = navigateBack,
   deletion,
@@ -49,6 +51,7 @@ export function EditorScreen({
     <Screen
       title={title}
       exit="close"
+      backdrop={backdrop}
       footer={
         <Button
           label={saveLabel}

@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
-import { Button } from '~/components/common/Button';
-import { DeleteButton } from '~/components/common/DeleteButton';
-import { DiscardDialog } from '~/components/common/DiscardDialog';
+import { EditorScreen } from '~/components/common/EditorScreen';
 import { Mascot } from '~/components/common/Mascot';
-import { Screen } from '~/components/common/Screen';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { TextField } from '~/components/common/TextField';
 import { MAX_MOOD_NOTE_LENGTH, type MoodDraft } from '~/domain/mood';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useDraft } from '~/hooks/useDraft';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
-import { playSuccessHaptic } from '~/utils/haptics';
-import { navigateBack } from '~/utils/navigation';
 
 import { FeelingPicker } from './FeelingPicker';
 import { MoodBackdrop } from './MoodBackdrop';
@@ -28,8 +22,7 @@ interface MoodEntryFormProps {
   title: string;
   initialDraft: MoodDraft;
   onSave(draft: MoodDraft): Promise<void>;
-  /** Navigates away after a successful save. */
-  onSaved(): void;
+  onSaved?(): void;
   onDelete?(): Promise<void>;
 }
 
@@ -44,32 +37,16 @@ export function MoodEntryForm({
   const mascotSize = useIsShortScreen() ? 80 : 136;
   const { draft, updateDraft, guard } = useDraft(initialDraft);
 
-  const save = useAsyncAction(async () => {
-    await onSave(draft);
-    playSuccessHaptic();
-    guard.allowLeaving();
-    onSaved();
-  });
-
-  async function handleDelete() {
-    await onDelete?.();
-    guard.allowLeaving();
-    navigateBack();
-  }
-
   return (
-    <Screen
+    <EditorScreen
       title={title}
-      exit="close"
       backdrop={<MoodBackdrop score={draft.score} height={mascotSize + BACKDROP_EXTRA_HEIGHT} />}
-      footer={
-        <Button
-          label={t('mood.checkIn.save')}
-          isDisabled={draft.note.length > MAX_MOOD_NOTE_LENGTH}
-          isPending={save.isPending}
-          onPress={save.run}
-        />
-      }
+      saveLabel={t('mood.checkIn.save')}
+      isValid={draft.note.length <= MAX_MOOD_NOTE_LENGTH}
+      guard={guard}
+      onSave={() => onSave(draft)}
+      onSaved={onSaved}
+      deletion={onDelete && { ...t('mood.delete', { returnObjects: true }), onDelete }}
     >
       <View className="mb-3.5 items-center">
         <Mascot expression={draft.score} size={mascotSize} />
@@ -97,15 +74,6 @@ export function MoodEntryForm({
         timestamp={draft.timestamp}
         onChange={(timestamp) => updateDraft({ timestamp })}
       />
-      {onDelete && (
-        <DeleteButton
-          label={t('mood.delete.label')}
-          dialogTitle={t('mood.delete.title')}
-          dialogMessage={t('mood.delete.message')}
-          onDelete={handleDelete}
-        />
-      )}
-      <DiscardDialog guard={guard} />
-    </Screen>
+    </EditorScreen>
   );
 }
