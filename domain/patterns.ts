@@ -1,5 +1,8 @@
-import { groupBy, minBy, partition } from 'es-toolkit/array';
-import { meanBy, median } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { partition } from 'es-toolkit/array/partition';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { median } from 'es-toolkit/math/median';
 
 import { compareStrings } from '~/utils/arrays';
 import { DAYS_PER_WEEK, getWeekday, type LocalDate } from '~/utils/dates';

@@ -1,4 +1,5 @@
-import { meanBy, sumBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 export const MIN_DAYS_PER_SIDE = 10;
 export const MIN_STANDARD_ERRORS = 3.5;

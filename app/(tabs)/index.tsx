@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ExportReminder } from '~/components/backup/ExportReminder';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
 import { HealthCard } from '~/components/health/HealthCard';
@@ -17,6 +18,7 @@ export default function TodayRoute() {
       <TodayPlanSection />
       <HealthCard />
       <PlanLinks />
+      <ExportReminder />
     </Screen>
   );
 }

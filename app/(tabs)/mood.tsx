@@ -11,6 +11,7 @@ import { MoodCalendar } from '~/components/mood/MoodCalendar';
 import { MoodEmptyState } from '~/components/mood/MoodEmptyState';
 import { MoodRangeSection } from '~/components/mood/MoodRangeSection';
 import { MoodTiles } from '~/components/mood/MoodTiles';
+import { PatternsLink } from '~/components/patterns/PatternsLink';
 import { useIsEmpty, useIsLoaded } from '~/hooks/useCollection';
 import { moodEntryStore } from '~/stores/moodEntries';
 
@@ -28,6 +29,7 @@ export default function MoodRoute() {
         <>
           <MoodTiles />
           <MoodRangeSection title={t('mood.overTime')} ranges={['week', 'month', 'year']} />
+          <PatternsLink />
           <SectionHeader title={t('mood.calendar')}>
             <TextLink label={t('mood.history')} onPress={() => router.navigate('/mood/history')} />
           </SectionHeader>

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AppLockGate } from '~/components/lock/AppLockGate';
+
 import { BackgroundTasks } from './BackgroundTasks';
 import { OnboardingGate } from './OnboardingGate';
 
@@ -8,7 +10,7 @@ export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <>
+    <AppLockGate>
       <Stack
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={({ route, children }) => (
@@ -16,6 +18,6 @@ export function RootNavigator() {
         )}
       />
       <BackgroundTasks />
-    </>
+    </AppLockGate>
   );
 }

@@ -1,4 +1,4 @@
-import { dropRightWhile } from 'es-toolkit/array';
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 import Papa from 'papaparse';
 
 import { ImportError } from './importError';

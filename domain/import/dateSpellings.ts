@@ -1,6 +1,6 @@
 import { extractDateWords, type MonthNumbers } from './monthNames';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 export interface DateCandidate {
   /** yyyy-MM-dd */
@@ -14,9 +14,14 @@ const MAX_YEAR = 2099;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,]\d+)?$/;
 const TIME_SUFFIX = /[T\s]\d{1,2}:\d{2}.*/;
 const YEAR_FIRST = /^\d{4}\D/;
-const DOTTED_DAY_FIRST = /^\d{1,2}\.\s?\d{1,2}\./;
+const CJK_SHORT_YEAR_FIRST = /^\d\d\s?[年년]/;
+const SHORT_YEAR_FIRST = /^\D*\d\d\D+\d\d?\D+\d\d?\D*$/;
+/** No locale writes the month first with dots. */
+const DOTTED_DATE = /^\d{1,2}\.\s?\d{1,2}\./;
 const CJK_MONTH_SUFFIX = /[月월]/;
 const CLOCK_TIME = /^(\d{1,2}):([0-5]\d)(?::[0-5]\d)?\s*(?:([ap])\.?\s?m\.?)?$/i;
+const CJK_AM_MARKER = /上午|凌晨|清晨|早上|午前|오전/;
+const CJK_PM_MARKER = /下午|中午|傍晚|晚上|午後|오후/;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -45,7 +50,7 @@ function parseSerialNumber(serialNumber: number): DateCandidate[] {
   return createCandidates(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 
-/** Returns every calendar date that `text` can mean: none, one, or two for a text like 1/2/26. */
+/** Returns every calendar date that `text` can mean: up to three, for a text like 01/02/26. */
 export function parseDateCandidates(text: string, monthNumbers: MonthNumbers): DateCandidate[] {
   const serialMatch = SERIAL_NUMBER.exec(text);
   if (serialMatch) return parseSerialNumber(Number(serialMatch[1]));
@@ -66,18 +71,37 @@ export function parseDateCandidates(text: string, monthNumbers: MonthNumbers): D
       : createCandidates(expandYear(second), month, first);
   }
   if (YEAR_FIRST.test(dateText)) return createCandidates(first, second, third);
+  if (CJK_SHORT_YEAR_FIRST.test(dateText)) {
+    return createCandidates(expandYear(first), second, third);
+  }
   const year = expandYear(third);
-  if (DOTTED_DAY_FIRST.test(dateText)) return createCandidates(year, second, first);
   if (CJK_MONTH_SUFFIX.test(dateText)) return createCandidates(year, first, second);
-  return [
-    ...createCandidates(year, second, first, 'dayFirst'),
-    ...createCandidates(year, first, second, 'monthFirst'),
-  ];
+
+  const candidates = createCandidates(year, second, first, 'dayFirst');
+  if (!DOTTED_DATE.test(dateText)) {
+    candidates.push(...createCandidates(year, first, second, 'monthFirst'));
+  }
+  if (SHORT_YEAR_FIRST.test(dateText)) {
+    candidates.push(...createCandidates(expandYear(first), second, third, 'yearFirst'));
+  }
+  return candidates;
+}
+
+/** True for a text like 26-01-31, whose year can be its first or its last number. */
+export function hasAmbiguousYear(text: string): boolean {
+  return SHORT_YEAR_FIRST.test(text.replace(TIME_SUFFIX, ''));
+}
+
+/** Rewrites a Chinese, Japanese or Korean marker, on either side of the time, as a suffix. */
+function normalizeMeridiem(text: string): string {
+  if (CJK_AM_MARKER.test(text)) return `${text.replace(CJK_AM_MARKER, '').trim()} am`;
+  if (CJK_PM_MARKER.test(text)) return `${text.replace(CJK_PM_MARKER, '').trim()} pm`;
+  return text;
 }
 
 /** Converts a 12-hour or 24-hour time to HH:mm. Returns undefined when `text` is not a time. */
 export function parseLocalTime(text: string): string | undefined {
-  const match = CLOCK_TIME.exec(text);
+  const match = CLOCK_TIME.exec(normalizeMeridiem(text));
   if (!match) return undefined;
   const [, hourText, minuteText, meridiem] = match;
   const hour = Number(hourText);

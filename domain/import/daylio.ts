@@ -28,6 +28,12 @@ function getDateText({ cells }: CsvRow): string {
   return fulldate ?? `${date.replace(/\d{4}/, '')} ${year}`;
 }
 
+/** Returns the only number of the localised `date` column: 30 for "30 May". */
+function getDayOfMonth({ cells }: CsvRow): number | undefined {
+  const match = /^\D*(\d\d?)\D*$/.exec(cells.date ?? '');
+  return match ? Number(match[1]) : undefined;
+}
+
 function getNote({ cells, extraCells }: CsvRow): string {
   // `note` is the last column, so an unquoted comma in it produces extra cells.
   const body = [cells.note, ...extraCells].filter(Boolean).join(', ');
@@ -44,6 +50,7 @@ function createMoodRow(row: CsvRow): MoodRow {
   return {
     line: row.line,
     dateText: getDateText(row),
+    dayOfMonth: getDayOfMonth(row),
     localTime: parseLocalTime(time),
     moodLabel: mood,
     feelings: activities.split('|'),

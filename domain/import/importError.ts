@@ -1,3 +1,5 @@
+import type { DateCandidate } from './dateSpellings';
+
 /** Applies to the picked file and, for an archive, to the sum of its unpacked files. */
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
@@ -5,7 +7,9 @@ export type ImportErrorCode =
   | 'ambiguousDateOrder'
   | 'emptyFile'
   | 'invalidArchive'
+  | 'invalidEncoding'
   | 'invalidJson'
+  | 'noteTooLong'
   | 'tooLarge'
   | 'unclosedQuote'
   | 'unrecognizedFormat';
@@ -15,6 +19,8 @@ export interface ImportErrorDetails {
   line?: number;
   /** The first ambiguous date as the file spells it. Set for `ambiguousDateOrder`. */
   value?: string;
+  /** The dates that `value` can mean. Set for `ambiguousDateOrder`. */
+  candidates?: DateCandidate[];
 }
 
 /** A failure of the whole file. The UI translates `code`; `message` is for developers. */

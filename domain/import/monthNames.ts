@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 /** Month numbers (1 to 12) by lower-case name. */
 export type MonthNumbers = ReadonlyMap<string, number>;

@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { MoodScore } from '~/domain/mood';
 import type { LocalDate, LocalTime } from '~/utils/dates';

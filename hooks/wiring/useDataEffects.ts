@@ -1,1 +1,5 @@
-export function useDataEffects(): void {}
+import { useCacheCleanup } from '../useCacheCleanup';
+
+export function useDataEffects(): void {
+  useCacheCleanup();
+}

@@ -1,5 +1,7 @@
 import type { AppConfig } from '~/services/appConfig';
 
+import { browserFilePicker, createBrowserFileSharer } from '../browserFiles';
+
 export function createBrowserDataServices(_config: AppConfig) {
-  return {};
+  return { filePicker: browserFilePicker, fileSharer: createBrowserFileSharer() };
 }

@@ -1,3 +1,11 @@
+import { createFakeDeviceLock } from '../fakeDeviceLock';
+import { createFakeFilePicker } from '../fakeFilePicker';
+import { createFakeFileSharer } from '../fakeFileSharer';
+
 export function createFakeDataServices() {
-  return {};
+  return {
+    deviceLock: createFakeDeviceLock(),
+    filePicker: createFakeFilePicker(),
+    fileSharer: createFakeFileSharer(),
+  };
 }

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/common/Button';
+import { GroupLabel } from '~/components/common/GroupLabel';
+import { ListGroup } from '~/components/common/ListGroup';
+import { PageHeading } from '~/components/common/PageHeading';
+import { Screen } from '~/components/common/Screen';
+import { SegmentedControl } from '~/components/common/SegmentedControl';
+import { SwitchRow } from '~/components/common/SwitchRow';
+import { TextField } from '~/components/common/TextField';
+import {
+  DEFAULT_SUMMARY_OPTIONS,
+  SUMMARY_DAY_COUNTS,
+  SUMMARY_SECTION_IDS,
+} from '~/domain/appointmentSummary';
+import { useAutosave } from '~/hooks/useAutosave';
+import { appointmentNoteStore } from '~/stores/appointmentNote';
+import { toggleItem } from '~/utils/arrays';
+
+export default function SummaryRoute() {
+  const { t } = useTranslation();
+  const [dayCount, setDayCount] = useState(DEFAULT_SUMMARY_OPTIONS.dayCount);
+  const [sectionIds, setSectionIds] = useState(DEFAULT_SUMMARY_OPTIONS.sectionIds);
+  const [note, setNote] = useState(appointmentNoteStore.getValue().text);
+  const autosave = useAutosave((text: string) => appointmentNoteStore.updateValue({ text }));
+
+  function handleNoteChange(text: string) {
+    setNote(text);
+    autosave.scheduleSave(text);
+  }
+
+  async function handlePreview() {
+    if (!(await autosave.flush())) return;
+    const params = { dayCount, sectionIds: sectionIds.join(',') };
+    router.navigate({ pathname: '/settings/summary-preview', params });
+  }
+
+  return (
+    <Screen
+      title={t('summary.header')}
+      footer={
+        <Button
+          label={t('summary.preview')}
+          isDisabled={sectionIds.length === 0}
+          onPress={handlePreview}
+        />
+      }
+    >
+      <PageHeading title={t('summary.title')} message={t('summary.message')} />
+      <SegmentedControl
+        label={t('summary.periodLabel')}
+        options={SUMMARY_DAY_COUNTS.map((count) => ({
+          value: count,
+          label: t('summary.dayCount', { count }),
+        }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <TextField
+        multiline
+        label={t('summary.noteLabel')}
+        placeholder={t('summary.notePlaceholder')}
+        value={note}
+        onChangeText={handleNoteChange}
+      />
+      <GroupLabel title={t('summary.includeLabel')} />
+      <ListGroup>
+        {SUMMARY_SECTION_IDS.map((id) => (
+          <SwitchRow
+            key={id}
+            title={t(`summary.sections.${id}.title`)}
+            subtitle={t(`summary.sections.${id}.hint`)}
+            isOn={sectionIds.includes(id)}
+            onChange={() => setSectionIds(toggleItem(sectionIds, id))}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
