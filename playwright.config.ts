@@ -29,6 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+    { name: 'benchmark', testDir: 'tests/benchmarks', testMatch: 'userInterface.ts' },
   ],
   webServer: {
     command: 'tsx dev/scripts/servePreview.ts',

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 const { fontFamily, fontSize } = TEXT_STYLES.body;
 
 interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style' | 'className'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   /** The label then serves only as the accessible name. */

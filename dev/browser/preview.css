@@ -7,3 +7,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* A multi-line field grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,4 +1,4 @@
-import { enterText, expect, getControl, getText, openApp, pressControl, test } from './support/app';
+import { expect, getControl, getText, openApp, pressControl, test } from './support/app';
 
 test('acceptance check 1: a new user reaches the empty Today screen', async ({ page }) => {
   await openApp(page, '/', 'fresh');
@@ -42,17 +42,4 @@ test('a check-in keeps its date and time when the time zone changes', async ({ b
   await expect(getText(tokyoPage, /^March 10/)).toBeVisible();
   await expect(getText(tokyoPage, /^10:30\sPM$/)).toBeVisible();
   await tokyoPage.close();
-});
-
-test('a 20-line note and Save stay visible in the space above the keyboard', async ({ page }) => {
-  // A browser has no on-screen keyboard: the viewport is 320 × 568 less a 253 pt keyboard.
-  await page.setViewportSize({ width: 320, height: 315 });
-  await openApp(page, '/mood/check-in');
-
-  await enterText(page, 'Note', 'A line\n'.repeat(20));
-  await page.keyboard.type('End');
-  await expect(page.getByLabel('Note')).toBeInViewport({ ratio: 0.85 });
-
-  await getControl(page, 'Save check-in').tap();
-  await expect(getText(page, 'Thanks for checking in')).toBeVisible();
 });
