@@ -1,6 +1,7 @@
 import { buildHabitLog, habitLogSchema, habitSchema, type Habit } from '~/domain/habits';
 import { getMonthKey, type LocalDate } from '~/utils/dates';
 
+import { recordSharedCompletion, setHabitPartnerships } from './partnerSharing';
 import { Collection } from './persistence/Collection';
 
 export const habitStore = new Collection({
@@ -21,14 +22,17 @@ export const habitLogStore = new Collection({
 });
 
 /** Logs a completion (build) or a lapse (reduce) on `date`, or removes it if it is logged. */
-export function toggleHabitLog(habit: Habit, date: LocalDate): Promise<void> {
+export async function toggleHabitLog(habit: Habit, date: LocalDate): Promise<void> {
   const log = buildHabitLog(habit.id, date, habit.direction === 'build');
   const isLogged = habitLogStore.findRecord(log.id)?.done === log.done;
-  return isLogged ? habitLogStore.remove([log.id]) : habitLogStore.save(log);
+  await (isLogged ? habitLogStore.remove([log.id]) : habitLogStore.save(log));
+  // A lapse never changes what a partner sees.
+  if (log.done) await recordSharedCompletion(habit, date, !isLogged);
 }
 
 /** The habit is removed last, so an interrupted deletion can be repeated. */
 export async function deleteHabit(habitId: string): Promise<void> {
+  await setHabitPartnerships(habitId, []);
   const logs = await habitLogStore.loadRecords();
   await habitLogStore.remove(logs.filter((log) => log.habitId === habitId).map(({ id }) => id));
   await habitStore.remove([habitId]);

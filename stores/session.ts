@@ -1,11 +1,12 @@
 import type { StoredRecord } from '~/domain/records';
 
 import { aiConsentStore } from './aiConsent';
+import { partnershipStore } from './partnerships';
 import type { Collection } from './persistence/Collection';
 import { profileStore } from './profile';
 
 /** The collections whose records belong to the signed-in account and end with its session. */
-const SESSION_COLLECTIONS: readonly Collection<StoredRecord>[] = [aiConsentStore];
+const SESSION_COLLECTIONS: readonly Collection<StoredRecord>[] = [aiConsentStore, partnershipStore];
 
 async function clearSessionCollections(): Promise<void> {
   for (const collection of SESSION_COLLECTIONS) {

@@ -8,6 +8,7 @@ import { SplitRow } from '~/components/planner/SplitRow';
 import type { Habit } from '~/domain/habits';
 import { isHabitActive } from '~/domain/habitSchedule';
 import { useHabitProgress } from '~/hooks/useHabitProgress';
+import { useIsHabitShared } from '~/hooks/usePartnerships';
 
 import { HABIT_BADGES } from './habitBadges';
 import { HabitEncouragement } from './HabitEncouragement';
@@ -19,6 +20,7 @@ import { HabitWeek } from './HabitWeek';
 export function HabitCard({ habit }: { habit: Habit }) {
   const { t } = useTranslation();
   const progress = useHabitProgress(habit);
+  const isShared = useIsHabitShared(habit);
   const { totals } = progress;
   const summary =
     habit.direction === 'reduce' && totals?.streak
@@ -31,7 +33,7 @@ export function HabitCard({ habit }: { habit: Habit }) {
         <SplitRow
           {...HABIT_BADGES[habit.icon]}
           title={habit.title}
-          subtitle={joinDetails(summary, habit.shared && t('habits.shared'))}
+          subtitle={joinDetails(summary, isShared && t('habits.shared'))}
           onPress={() => router.navigate(`/habits/${habit.id}`)}
         >
           <HabitLogControls habit={habit} progress={progress} />

@@ -17,11 +17,12 @@ import { useDraft } from '~/hooks/useDraft';
 import type { PlanSource } from '~/hooks/usePlanSource';
 import { useToday } from '~/hooks/useToday';
 import { habitStore } from '~/stores/habits';
+import { listHabitPartnerships, setHabitPartnerships } from '~/stores/partnerSharing';
 import { createId } from '~/utils/ids';
 
 import { HabitIconField } from './HabitIconField';
 import { HabitRewardFields } from './HabitRewardFields';
-import { HabitSharingField } from './HabitSharingField';
+import { HabitSharingField, type SharingDraft } from './HabitSharingField';
 import { WeekdayField } from './WeekdayField';
 
 interface HabitFormProps {
@@ -41,7 +42,16 @@ function createHabitDraft(source: PlanSource | undefined): HabitDraft {
 export function HabitForm({ habit, source }: HabitFormProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { draft, updateDraft, guard } = useDraft<HabitDraft>(habit ?? createHabitDraft(source));
+  const { draft, updateDraft, guard } = useDraft<HabitDraft & SharingDraft>({
+    ...(habit ?? createHabitDraft(source)),
+    partnershipIds: habit ? listHabitPartnerships(habit).map(({ id }) => id) : [],
+  });
+
+  async function saveHabit() {
+    const { partnershipIds, ...habitDraft } = draft;
+    await habitStore.save(buildHabit(habitDraft, habit, today));
+    await setHabitPartnerships(draft.id, partnershipIds);
+  }
 
   return (
     <EditorScreen
@@ -49,7 +59,7 @@ export function HabitForm({ habit, source }: HabitFormProps) {
       saveLabel={t('habits.editor.save')}
       isValid={isValidHabitDraft(draft)}
       guard={guard}
-      onSave={() => habitStore.save(buildHabit(draft, habit, today))}
+      onSave={saveHabit}
       // The screen of a source does not list habits, so the new habit is shown instead.
       onSaved={source && (() => router.replace(`/habits/${draft.id}`))}
     >
@@ -92,7 +102,7 @@ export function HabitForm({ habit, source }: HabitFormProps) {
           value={draft.reminderAt}
           onChange={(reminderAt) => updateDraft({ reminderAt })}
         />
-        <HabitSharingField isShared={draft.shared} onChange={(shared) => updateDraft({ shared })} />
+        <HabitSharingField draft={draft} onChange={updateDraft} />
       </ListGroup>
       {draft.reminderAt !== undefined && <RemindersOffNotice />}
       <HabitRewardFields draft={draft} onChange={updateDraft} />

@@ -10,6 +10,7 @@ import type { HabitProgress } from '~/hooks/useHabitProgress';
 import { useToday } from '~/hooks/useToday';
 import { toggleHabitLog } from '~/stores/habits';
 
+import { ShareDayChip } from './ShareDayChip';
 import { StreakTag } from './StreakTag';
 
 /** Today's control: a streak and a tick for a build habit, a lapse button for a reduce habit. */
@@ -34,13 +35,14 @@ export function HabitLogControls({ habit, progress }: { habit: Habit; progress: 
   if (!isDue) return null;
   const label = t(status === 'lapsed' ? 'habits.undoLapse' : 'habits.logLapse');
   return (
-    <View className="mr-1.5">
+    <View className="mr-1.5 py-1">
       <Chip
         role="button"
         label={label}
         accessibilityLabel={`${label}, ${habit.title}`}
         onPress={toggle.run}
       />
+      <ShareDayChip habit={habit} isLapsed={status === 'lapsed'} />
     </View>
   );
 }

@@ -1,1 +1,5 @@
-export function useTogetherEffects(): void {}
+import { usePartnerCountSync } from '../usePartnerCountSync';
+
+export function useTogetherEffects(): void {
+  usePartnerCountSync();
+}

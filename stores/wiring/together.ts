@@ -1,1 +1,3 @@
-export const togetherCollections = [];
+import { partnershipStore } from '../partnerships';
+
+export const togetherCollections = [partnershipStore];

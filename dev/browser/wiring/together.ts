@@ -1,5 +1,8 @@
 import type { AppConfig } from '~/services/appConfig';
+import { createPartnerClient } from '~/services/partnerClient';
 
-export function createBrowserTogetherServices(_config: AppConfig) {
-  return {};
+import { browserTextSharer } from '../browserTextSharer';
+
+export function createBrowserTogetherServices(config: AppConfig) {
+  return { partnerClient: createPartnerClient(config), textSharer: browserTextSharer };
 }

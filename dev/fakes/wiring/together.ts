@@ -1,3 +1,6 @@
+import { createFakePartnerClient } from '../fakePartnerClient';
+import { createFakeTextSharer } from '../fakeTextSharer';
+
 export function createFakeTogetherServices() {
-  return {};
+  return { partnerClient: createFakePartnerClient(), textSharer: createFakeTextSharer() };
 }

@@ -1,4 +1,4 @@
-// The `firebase` package as the app uses it, with the queries that docs/server.md prescribes.
+// The `firebase` package as the app uses it, with the app's own queries.
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
@@ -8,21 +8,13 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import {
-  collection,
-  connectFirestoreEmulator,
-  getFirestore,
-  limit,
-  orderBy,
-  query,
-  setLogLevel,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import * as firestoreSdk from 'firebase/firestore';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '~/dev/backend/addresses';
 import type { Login } from '~/dev/backend/emulatorClient';
-import { FEED_PAGE_SIZE } from '~/functions/src/contracts/partnerEvents';
+import { createPartnerQueries } from '~/services/partnerQueries';
+
+const { connectFirestoreEmulator, getFirestore, setLogLevel } = firestoreSdk;
 
 // The SDK logs every denied write, including the expected ones.
 setLogLevel('silent');
@@ -46,21 +38,5 @@ export async function disconnectClients() {
   await Promise.all(getApps().map(deleteApp));
 }
 
-export function queryPartnerships(firestore: Firestore, uid: string) {
-  return query(
-    collection(firestore, 'partnerships'),
-    where('memberUids', 'array-contains', uid),
-    where('status', '==', 'active'),
-    orderBy('createdAt'),
-  );
-}
-
-export function queryCommitments(firestore: Firestore, partnershipId: string) {
-  const commitments = collection(firestore, 'partnerships', partnershipId, 'commitments');
-  return query(commitments, orderBy('createdAt'));
-}
-
-export function queryFeed(firestore: Firestore, partnershipId: string) {
-  const events = collection(firestore, 'partnerships', partnershipId, 'events');
-  return query(events, orderBy('at', 'desc'), limit(FEED_PAGE_SIZE));
-}
+export const { queryPartnerships, queryCommitments, queryFeed } =
+  createPartnerQueries(firestoreSdk);

@@ -1,0 +1,20 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineNotice } from '~/components/account/OfflineNotice';
+import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
+import { InlineNotice } from '~/components/common/InlineNotice';
+import { useIsOnline } from '~/hooks/useIsOnline';
+import type { PartnershipSync } from '~/hooks/usePartnershipSync';
+
+/** Says that the screen shows the last known state, and why. It renders nothing while live. */
+export function SyncNotice({ sync }: { sync: PartnershipSync }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) return <OfflineNotice message={t('together.offline')} />;
+  if (sync.errorCode === 'unreachable') {
+    return <InlineNotice tone="warning" icon={WifiOff} message={t('together.stale')} />;
+  }
+  return <RequestErrorNotice errorCode={sync.errorCode} onRetry={sync.retry} />;
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
+import { EmptyState } from '~/components/common/EmptyState';
+import { LoadingState } from '~/components/common/LoadingState';
+import { useIsOnline } from '~/hooks/useIsOnline';
+import type { PartnershipSync } from '~/hooks/usePartnershipSync';
+
+/** The content of a screen that has neither a stored partnership nor the server's response. */
+export function UnsyncedState({ sync }: { sync: PartnershipSync }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline || sync.errorCode === 'unreachable') {
+    return (
+      <EmptyState
+        expression="resting"
+        title={t('together.unavailable.title')}
+        message={t('together.unavailable.message')}
+        action={{ label: t('common.retry'), onPress: sync.retry }}
+      />
+    );
+  }
+  if (sync.errorCode) return <RequestErrorNotice errorCode={sync.errorCode} onRetry={sync.retry} />;
+  return <LoadingState />;
+}
