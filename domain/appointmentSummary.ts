@@ -7,6 +7,7 @@ import { addLocalDays, listDatesEndingOn, type LocalDate } from '~/utils/dates';
 import { findPreviousResult, type AssessmentResult } from './assessments';
 import { listHabitOutcomes } from './habitOutcomes';
 import type { HealthMetric, HealthSummary } from './health';
+import { INSTRUMENT_IDS } from './instruments';
 import { sortJournalEntries, type JournalEntry } from './journal';
 import { calculateDailyMeans, countFeelings } from './moodStatistics';
 import type { PatternRecords } from './patternsInput';
@@ -70,6 +71,7 @@ export function collectSummaryData(records: SummaryRecords, dayCount: number, to
   const startDate = addLocalDays(today, 1 - dayCount);
   const isInRange = (date: LocalDate) => date >= startDate && date <= today;
   const moodEntries = sliceByDateRange(records.moodEntries, startDate, today);
+  const results = sliceByDateRange(records.assessmentResults, startDate, today).reverse();
   const habitOutcomes = listHabitOutcomes(records.habits, records.habitLogs, startDate, today);
 
   return {
@@ -80,13 +82,13 @@ export function collectSummaryData(records: SummaryRecords, dayCount: number, to
     moodEntryCount: moodEntries.length,
     dailyMeans: calculateDailyMeans(moodEntries),
     feelingCounts: countFeelings(moodEntries).slice(0, MAX_FEELING_COUNT),
-    // Newest first. `previousResult` can be older than `startDate`.
-    assessments: sliceByDateRange(records.assessmentResults, startDate, today)
-      .map((result) => ({
-        result,
-        previousResult: findPreviousResult(records.assessmentResults, result),
-      }))
-      .reverse(),
+    // By instrument, newest first. `previousResult` can be older than `startDate`.
+    assessments: INSTRUMENT_IDS.flatMap((id) =>
+      results.filter(({ instrument }) => instrument === id),
+    ).map((result) => ({
+      result,
+      previousResult: findPreviousResult(records.assessmentResults, result),
+    })),
     habitOutcomes: habitOutcomes.filter(({ dueDates }) => dueDates.length > 0),
     healthSummaries: records.healthSummaries.filter(({ date }) => isInRange(date)),
     journalEntries: sortJournalEntries(

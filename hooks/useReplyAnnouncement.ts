@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { ChatMessage } from '~/domain/chat';
+import { announceMessage } from '~/utils/toast';
 
 /** Has the screen reader speak a reply or a failure that arrives while the thread is on screen. */
 export function useReplyAnnouncement(lastMessage: ChatMessage | undefined): void {
@@ -16,9 +16,9 @@ export function useReplyAnnouncement(lastMessage: ChatMessage | undefined): void
     previousMessageRef.current = lastMessage;
     if (!isNew || !isFocused) return;
     if (lastMessage?.role === 'assistant') {
-      AccessibilityInfo.announceForAccessibility(lastMessage.text);
+      announceMessage(lastMessage.text);
     } else if (lastMessage?.status === 'failed') {
-      AccessibilityInfo.announceForAccessibility(t('chat.thread.failed'));
+      announceMessage(t('chat.thread.failed'));
     }
   }, [lastMessage, isFocused, t]);
 }

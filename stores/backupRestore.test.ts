@@ -5,6 +5,7 @@ import { createMoodEntry } from '~/tests/support/moodFactories';
 import { createGoal, createHabit } from '~/tests/support/planningFactories';
 
 import { aiConsentStore } from './aiConsent';
+import { exportStatusStore } from './exportStatus';
 import { goalStore } from './goals';
 import { habitStore } from './habits';
 import { openStores } from './hydration';
@@ -52,6 +53,20 @@ it('counts invalid records and restores the others', async () => {
 
   expect(plan.invalidCount).toBe(2);
   expect(moodEntryStore.getRecords()).toEqual([OLDER_ENTRY]);
+});
+
+it('counts the file as the last export of a new phone', async () => {
+  const { exportedAt } = await restoreRecords({ moodEntries: [OLDER_ENTRY] });
+
+  expect(exportStatusStore.getValue().lastExport).toEqual({ exportedAt, isComplete: true });
+});
+
+it('does not count the file as an export of older records on the phone', async () => {
+  await moodEntryStore.merge([createMoodEntry({ localDate: '2020-01-01' })]);
+
+  await restoreRecords({ moodEntries: [OLDER_ENTRY] });
+
+  expect(exportStatusStore.getValue().lastExport).toBeUndefined();
 });
 
 it('does not grant AI consent', async () => {

@@ -1,93 +1,16 @@
-import { difference } from 'es-toolkit/array/difference';
-import { intersection } from 'es-toolkit/array/intersection';
-
-import { parsePhotoText, readBackup, type BackupIndex } from '~/domain/backup/backupReader';
+import { parsePhotoText } from '~/domain/backup/backupReader';
 import { scanBackup } from '~/domain/backup/backupScanner';
-import type { StoredRecord } from '~/domain/records';
-import type { ReadableFile } from '~/utils/readableFile';
 
+import type { PhotoWriter, RestorePlan } from './backupRestorePlan';
 import {
   enqueueBulkOperation,
   mergeInBatches,
   type CollectionRecords,
   type ProgressListener,
 } from './bulkOperations';
-import { goalStore, listUnattachedPhotos } from './goals';
+import { exportStatusStore } from './exportStatus';
 import { habitStore } from './habits';
-import { loadAllStores } from './hydration';
-import type { Collection } from './persistence/Collection';
-import { FORMAT_VERSION } from './persistence/database';
 import { collections } from './registry';
-
-interface PhotoWriter {
-  listNames(): Promise<string[]>;
-  writeBase64(name: string, base64: string): Promise<void>;
-}
-
-export interface RestorePlan extends Pick<BackupIndex, 'exportedAt' | 'isComplete' | 'photoNames'> {
-  file: ReadableFile;
-  /** The records that the phone lacks or has in an older version. */
-  changes: CollectionRecords[];
-  missingPhotoNames: ReadonlySet<string>;
-  /** Records that the phone has in the same or a newer version. */
-  unchangedCount: number;
-  /** Records that fail their schema or belong to an unknown collection. */
-  invalidCount: number;
-}
-
-/** Returns the newest of `records` for each id, unless the stored record is at least as new. */
-function selectNewerRecords(collection: Collection<StoredRecord>, records: StoredRecord[]) {
-  const recordsById = new Map<string, StoredRecord>();
-  for (const record of records) {
-    const newestRecord = recordsById.get(record.id) ?? collection.findRecord(record.id);
-    if (record.updatedAt > (newestRecord?.updatedAt ?? '')) recordsById.set(record.id, record);
-  }
-  return [...recordsById.values()];
-}
-
-/** Returns the attachments, of stored and incoming goals, that have no intact file. */
-async function listMissingPhotos(changes: CollectionRecords[], photoWriter: PhotoWriter) {
-  const incomingGoals = changes
-    .filter(({ collection }) => collection === goalStore)
-    .flatMap(({ records }) => records.map((record) => goalStore.definition.schema.parse(record)));
-  const goals = [...goalStore.getRecords(), ...incomingGoals];
-  const fileNames = await photoWriter.listNames();
-  // A file that no goal has yet may be the partial write of an interrupted restore.
-  const intactNames = difference(fileNames, listUnattachedPhotos(fileNames));
-  return difference(
-    goals.flatMap((goal) => goal.attachments),
-    intactNames,
-  );
-}
-
-/** Validates `file` and compares it with the stores. It writes nothing. */
-export async function planRestore(
-  file: ReadableFile,
-  photoWriter: PhotoWriter,
-): Promise<RestorePlan> {
-  const { collections: valuesByName, ...backup } = await readBackup(file, FORMAT_VERSION);
-  await loadAllStores();
-  const changes: CollectionRecords[] = [];
-  let unchangedCount = 0;
-  let invalidCount = 0;
-
-  for (const [name, values] of Object.entries(valuesByName)) {
-    const collection = collections.find(({ definition }) => definition.name === name);
-    if (!collection) invalidCount += values.length;
-    if (collection?.definition.portability !== 'restorable') continue;
-
-    const { schema } = collection.definition;
-    const validRecords = values.flatMap((value) => schema.safeParse(value).data ?? []);
-    const records = selectNewerRecords(collection, validRecords);
-    invalidCount += values.length - validRecords.length;
-    unchangedCount += new Set(validRecords.map(({ id }) => id)).size - records.length;
-    changes.push({ collection, records });
-  }
-
-  const missingNames = await listMissingPhotos(changes, photoWriter);
-  const missingPhotoNames = new Set(intersection(backup.photoNames, missingNames));
-  return { ...backup, file, changes, missingPhotoNames, unchangedCount, invalidCount };
-}
 
 /** Replaces `shared` of each incoming habit with the phone's value, which is false by default. */
 function keepSharingSettings({ collection, records }: CollectionRecords): CollectionRecords {
@@ -99,9 +22,16 @@ function keepSharingSettings({ collection, records }: CollectionRecords): Collec
   };
 }
 
+/** True if the phone has no record of its own from before `instant`, as on a new phone. */
+function areAllRecordsNewer(instant: string): boolean {
+  return collections
+    .filter(({ definition }) => definition.portability === 'restorable')
+    .every((collection) => collection.getRecords().every(({ updatedAt }) => updatedAt > instant));
+}
+
 /** Photos are written first, so an interruption never leaves a goal without its photos. */
 export function applyRestore(
-  { file, changes, photoNames, missingPhotoNames }: RestorePlan,
+  { file, changes, photoNames, missingPhotoNames, exportedAt, isComplete }: RestorePlan,
   photoWriter: PhotoWriter,
   onProgress?: ProgressListener,
 ): Promise<void> {
@@ -114,6 +44,7 @@ export function applyRestore(
   }
 
   return enqueueBulkOperation(async () => {
+    const isLastExport = !exportStatusStore.getValue().lastExport && areAllRecordsNewer(exportedAt);
     if (missingPhotoNames.size > 0) {
       await scanBackup(file, {
         onPhoto: writeMissingPhoto,
@@ -123,5 +54,7 @@ export function applyRestore(
     await mergeInBatches(changes.map(keepSharingSettings), (progress) =>
       onProgress?.(photoWeight + progress * (1 - photoWeight)),
     );
+    if (isLastExport)
+      await exportStatusStore.updateValue({ lastExport: { exportedAt, isComplete } });
   });
 }

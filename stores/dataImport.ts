@@ -17,6 +17,7 @@ import type { MoodScore } from '~/domain/mood';
 import type { LocalDate } from '~/utils/dates';
 
 import { enqueueBulkOperation, mergeInBatches, type ProgressListener } from './bulkOperations';
+import { exportStatusStore } from './exportStatus';
 import { habitLogStore, habitStore } from './habits';
 import { journalEntryStore } from './journalEntries';
 import { moodEntryStore } from './moodEntries';
@@ -125,5 +126,6 @@ export function applyImport(
       }
       await saveImportedDates(habit);
     }
+    await exportStatusStore.updateValue({ lastImportedAt: new Date().toISOString() });
   });
 }

@@ -5,19 +5,24 @@ const DURATIONS_MS = { success: 2500, info: 4000, danger: 6000 };
 
 export type ToastTone = keyof typeof DURATIONS_MS;
 
-let areToastsSuppressed = false;
+let areMessagesSuppressed = false;
 
-export function showToast(message: string, tone: ToastTone = 'success'): void {
-  if (areToastsSuppressed) return;
-  showMessage({ message, type: tone, duration: DURATIONS_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(message);
+/** Has the screen reader speak `message`. */
+export function announceMessage(message: string): void {
+  if (!areMessagesSuppressed) AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Hides the current toast, and drops later ones until the returned function is called. */
-export function suppressToasts(): () => void {
-  areToastsSuppressed = true;
+export function showToast(message: string, tone: ToastTone = 'success'): void {
+  if (areMessagesSuppressed) return;
+  showMessage({ message, type: tone, duration: DURATIONS_MS[tone] });
+  announceMessage(message);
+}
+
+/** Hides the current toast. Drops toasts and announcements until its result is called. */
+export function suppressMessages(): () => void {
+  areMessagesSuppressed = true;
   hideMessage();
   return () => {
-    areToastsSuppressed = false;
+    areMessagesSuppressed = false;
   };
 }

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
@@ -40,10 +39,7 @@ export default function SummaryPreviewRoute() {
   const today = useToday();
   const { dayCount, sectionIds } = parseSummaryOptions(useLocalSearchParams());
   const records = useFocusSnapshot(getSummaryRecords);
-  const data = useMemo(
-    () => records && collectSummaryData(records, dayCount, today),
-    [records, dayCount, today],
-  );
+  const data = records && collectSummaryData(records, dayCount, today);
 
   const sharing = useAsyncAction(
     async (document: SummaryDocument) =>

@@ -2,12 +2,14 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '~/components/common/Button';
+import { DiscardDialog } from '~/components/common/DiscardDialog';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { PageHeading } from '~/components/common/PageHeading';
 import { Screen } from '~/components/common/Screen';
 import { StepButtons } from '~/components/common/StepButtons';
 import { StepProgress } from '~/components/common/StepProgress';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 
 /** File selection, preview and result. */
 export const BASE_STEP_COUNT = 3;
@@ -17,6 +19,8 @@ export interface FlowStepProps {
   stepIndex: number;
   stepCount?: number;
   hasWriteFailed?: boolean;
+  /** Leaving the flow then asks first. */
+  hasAnswers?: boolean;
   next: ButtonProps;
   onBack?(): void;
 }
@@ -29,11 +33,13 @@ export function FlowStepScreen({
   stepIndex,
   stepCount = BASE_STEP_COUNT,
   hasWriteFailed,
+  hasAnswers = false,
   next,
   onBack,
   children,
 }: PropsWithChildren<FlowStepProps & { title: string; message?: string }>) {
   const { t } = useTranslation();
+  const leaveGuard = useLeaveGuard(hasAnswers);
   useAnnouncement(hasWriteFailed ? t('backup.flow.writeFailed.title') : title);
 
   return (
@@ -52,6 +58,7 @@ export function FlowStepScreen({
       )}
       <PageHeading title={title} message={message} />
       {children}
+      <DiscardDialog guard={leaveGuard} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { BackupError } from '~/domain/backup/backupFormat';
-import type { RestorePlan } from '~/stores/backupRestore';
+import type { RestorePlan } from '~/stores/backupRestorePlan';
 
 import { getRecordCategory, type CategoryCounts } from './RecordCounts';
 

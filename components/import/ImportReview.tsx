@@ -58,6 +58,7 @@ export function ImportReview({
   const step: FlowStepProps = {
     header,
     hasWriteFailed,
+    hasAnswers: scoresByLabel.size + weekdaysByHabitId.size > 0,
     stepIndex: pageIndex + 1,
     stepCount: BASE_STEP_COUNT + questionCount,
     onBack: pageIndex === 0 ? onBack : () => setPageIndex(pageIndex - 1),

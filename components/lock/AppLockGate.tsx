@@ -6,7 +6,7 @@ import { OverlayHost } from '~/components/common/OverlayHost';
 import { InlineHelpHost } from '~/components/crisis/InlineHelpHost';
 import { useAppLock } from '~/hooks/useAppLock';
 import type { AuthenticationResult } from '~/services/deviceLock';
-import { showToast, suppressToasts } from '~/utils/toast';
+import { showToast, suppressMessages } from '~/utils/toast';
 
 import { LockScreen } from './LockScreen';
 
@@ -16,7 +16,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const { isLocked, isContentHidden, unlockApp } = useAppLock();
   const needsPasscodeNoticeRef = useRef(false);
 
-  useLayoutEffect(() => (isContentHidden ? suppressToasts() : undefined), [isContentHidden]);
+  useLayoutEffect(() => (isContentHidden ? suppressMessages() : undefined), [isContentHidden]);
   useEffect(() => {
     if (isContentHidden || !needsPasscodeNoticeRef.current) return;
     needsPasscodeNoticeRef.current = false;

@@ -31,11 +31,18 @@ export function listFindings(topics: readonly PatternTopic[]) {
 }
 
 /** Says why `topic` has no finding: too few days for any comparison, or too small a difference. */
-export function describeMissingFinding({ comparisons }: PatternTopic): string {
-  const count = Math.min(
+export function describeMissingFinding({ kind, comparisons }: PatternTopic): string {
+  const minimum = MIN_DAYS_PER_SIDE;
+  const missingGroupCount = Math.min(...comparisons.map(({ group }) => group.missingDayCount));
+  const missingTotalCount = Math.min(
     ...comparisons.map(({ group, rest }) => group.missingDayCount + rest.missingDayCount),
   );
-  return count > 0
-    ? t('patterns.missingDays', { count, minimum: MIN_DAYS_PER_SIDE })
-    : t('patterns.noClearDifference');
+
+  if (missingTotalCount === 0) return t('patterns.noClearDifference');
+  if (kind === 'weekdays' && missingGroupCount > 0) {
+    return t('patterns.missingWeeks', { count: missingGroupCount });
+  }
+  // A habit can be a medication, so the text must not ask for days without it.
+  if (kind === 'habit' && missingGroupCount === 0) return t('patterns.rarelyMissed', { minimum });
+  return t('patterns.missingDays', { count: missingTotalCount, minimum });
 }

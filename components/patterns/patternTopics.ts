@@ -15,6 +15,7 @@ import { listWeekdays } from '~/utils/deviceLocale';
 /** The content of one card. */
 export interface PatternTopic {
   id: string;
+  kind: 'weekdays' | 'dayPeriods' | 'habit' | 'health';
   icon: LucideIcon;
   tone: Tone;
   title: string;
@@ -29,6 +30,7 @@ function describeWeekdays(patterns: Patterns): PatternTopic {
     .map((comparison) => ({ comparison, name: formatWeekday(comparison.weekday, 'weekdayLong') }));
   return {
     id: 'weekdays',
+    kind: 'weekdays',
     icon: CalendarDays,
     tone: 'primary',
     title: t('patterns.weekdays.title'),
@@ -43,6 +45,7 @@ function describeWeekdays(patterns: Patterns): PatternTopic {
 function describeDayPeriods({ dayPeriods }: Patterns): PatternTopic {
   return {
     id: 'dayPeriods',
+    kind: 'dayPeriods',
     icon: Clock,
     tone: 'warning',
     title: t('patterns.dayPeriods.title'),
@@ -67,6 +70,7 @@ function describeHabits({ patterns, habits }: PatternReport): PatternTopic[] {
     return {
       ...HABIT_BADGES[habit.icon],
       id,
+      kind: 'habit',
       title,
       bars: [
         { label: t(`${key}.group`), sample: comparison.group },
@@ -87,6 +91,7 @@ function describeHealthTotals({ sleep, steps }: Patterns): PatternTopic[] {
     const value = threshold === undefined ? undefined : formatValue(Math.ceil(threshold));
     return {
       id: metric,
+      kind: 'health',
       icon,
       tone,
       title: t(`health.metrics.${metric}`),

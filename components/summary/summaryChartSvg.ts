@@ -1,4 +1,4 @@
-import { curveMonotoneX, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
 import { MOOD_COLORS, type Colors } from '~/constants/theme';
 import { MOOD_SCORES, roundMoodScore } from '~/domain/mood';
@@ -29,8 +29,7 @@ const hasScore = ({ score }: ChartPoint) => score > 0;
 const createLinePath = line<ChartPoint>()
   .x(({ x }) => x)
   .y(({ score }) => getY(score))
-  .defined(hasScore)
-  .curve(curveMonotoneX);
+  .defined(hasScore);
 
 /** Returns SVG markup for both the preview and the PDF. It contains no text that the user wrote. */
 export function renderChartSvg(

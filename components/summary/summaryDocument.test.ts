@@ -34,7 +34,7 @@ it('averages the daily means inside the period', () => {
   ];
 
   expect(buildSection('mood', { moodEntries }).text).toBe(
-    'Daily average 2.5 out of 5, from 3 check-ins on 2 of 14 days.',
+    'Daily average 2.5 out of 5 (5 is best), from 3 check-ins on 2 of 14 days.',
   );
 });
 

@@ -5,6 +5,7 @@ import type { PhotoPicker } from '~/services/photoPicker';
 import type { PhotoStore } from '~/services/photoStore';
 
 import { createFakePhotoStore } from '../fakes/fakePhotoStore';
+import { selectFiles } from './fileInput';
 import { createIndexedDbStorage } from './indexedDbStorage';
 
 async function encodeShrunkJpeg(objectUrl: string): Promise<string> {
@@ -27,14 +28,8 @@ export function createBrowserPhotoStore(): PhotoStore {
 
 export const browserPhotoPicker: PhotoPicker = {
   async pickPhotos(maxCount) {
-    const input = document.createElement('input');
-    Object.assign(input, { type: 'file', accept: 'image/*', multiple: maxCount > 1 });
-    await new Promise((resolve) => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
+    const files = await selectFiles({ accept: 'image/*', multiple: maxCount > 1 });
+    const uris = files.map((file) => URL.createObjectURL(file));
     return { status: 'selected', uris };
   },
 };

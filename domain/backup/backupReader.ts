@@ -36,6 +36,11 @@ export function parsePhotoText(escapedText: string): string {
   return base64;
 }
 
+/** An engine may keep a whole chunk, with its photos, alive for as long as a slice of it. */
+function copyText(text: string): string {
+  return JSON.parse(JSON.stringify(text));
+}
+
 async function readRecordText(file: ReadableFile): Promise<string> {
   const parts: string[] = [];
   let textLength = 0;
@@ -48,7 +53,7 @@ async function readRecordText(file: ReadableFile): Promise<string> {
       }
       textLength += text.length;
       assertRecordTextLength(textLength);
-      parts.push(text);
+      parts.push(copyText(text));
     },
   });
   return parts.join('');

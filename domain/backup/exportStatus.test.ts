@@ -1,3 +1,4 @@
+import { IMPORTED_UPDATED_AT } from '~/domain/import/importedRecord';
 import { createMoodEntry } from '~/tests/support/moodFactories';
 import { listDatesEndingOn } from '~/utils/dates';
 
@@ -21,4 +22,14 @@ it.each([
   ['dismissal', { reminderDismissedAt: AFTER_FIRST_ENTRY }],
 ])('ignores the records saved before the last %s', (_, status) => {
   expect(isExportReminderDue([ENTRIES], status)).toBe(false);
+});
+
+it('counts the records of an import that followed the last export', () => {
+  const entries = ENTRIES.map((entry) => ({ ...entry, updatedAt: IMPORTED_UPDATED_AT }));
+  const status = {
+    lastExport: { exportedAt: '2026-07-01T12:00:00.000Z', isComplete: true },
+    lastImportedAt: '2026-07-02T12:00:00.000Z',
+  };
+
+  expect(isExportReminderDue([entries], status)).toBe(true);
 });

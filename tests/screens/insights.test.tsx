@@ -42,6 +42,12 @@ describe('patterns', () => {
     expect(screen.getByText('Check in on at least 3 more days')).toBeOnTheScreen();
   });
 
+  it('does not ask for more days without a habit', async () => {
+    await openWithHistory('/mood/patterns', 19);
+
+    expect(screen.getByText(/no reason to miss one/)).toBeOnTheScreen();
+  });
+
   it('compares history older than a year under All time only', async () => {
     await openWithHistory('/mood/patterns', 21, '2020-05-30');
     expect(screen.queryByText('What stands out')).toBeNull();

@@ -1,6 +1,7 @@
 import { createFakeFile } from '~/dev/fakes/fakeFilePicker';
 import { exportBackup } from '~/stores/backupExport';
-import { applyRestore, planRestore } from '~/stores/backupRestore';
+import { applyRestore } from '~/stores/backupRestore';
+import { planRestore } from '~/stores/backupRestorePlan';
 
 export async function exportText(photoStore) {
   const parts = [];

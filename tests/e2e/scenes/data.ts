@@ -36,6 +36,13 @@ function createScene(name, path, steps = [], data = undefined): Scene {
   return { name: `data-${name}`, path, data, prepare };
 }
 
+function suspendMoodWrites(page) {
+  return page.evaluate(() => {
+    window.cirroServices.storage.setItem = (key) =>
+      key.includes('moodEntries') ? new Promise(() => {}) : Promise.resolve();
+  });
+}
+
 async function restartLocked(page) {
   await pressControl(page, 'App lock', 'switch');
   await getText(page, 'Locks after a minute away').waitFor();
@@ -70,6 +77,12 @@ export const scenes: Scene[] = [
   ]),
   createScene('import-preview', DAYLIO_PATH, [chooseDaylioFile, waitForText('Line 3')]),
   createScene('import-mood-label', DAYLIO_PATH, MOOD_LABEL_STEPS),
+  createScene('import-progress', DAYLIO_PATH, [
+    ...MOOD_LABEL_STEPS,
+    suspendMoodWrites,
+    pressButton('Import'),
+    waitForText('Importing'),
+  ]),
   createScene('import-result', DAYLIO_PATH, [
     ...MOOD_LABEL_STEPS,
     pressButton('Import'),
