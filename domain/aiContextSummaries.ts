@@ -12,7 +12,6 @@ import { calculateGoalProgress } from './goalProgress';
 import type { Goal } from './goals';
 import type { Habit, HabitLog } from './habits';
 import { isHabitActive } from './habitSchedule';
-import { INSTRUMENTS } from './instruments';
 import { sortJournalEntries, type JournalEntry } from './journal';
 import { convertHtmlToText } from './journalHtml';
 import type { LibraryNote } from './library';
@@ -85,7 +84,7 @@ const summarizeAssessments: Summarizer = ({ assessmentResults }, isRecent) =>
     .reverse()
     .map(
       ({ localDate, instrument, total, rangeLabel }) =>
-        `${localDate}: ${INSTRUMENTS[instrument].name} ${roundScore(total)} (${rangeLabel})`,
+        `${localDate}: ${instrument} total ${roundScore(total)} (${rangeLabel})`,
     );
 
 const summarizeGoals: Summarizer = ({ goals }, isRecent) =>

@@ -38,8 +38,10 @@ export function useAiConsentActions(uid: string) {
   async function revokeConsent(): Promise<void> {
     const { providerName } = getAiConsent(uid);
     abortAllReplies();
-    await updateAiConsent(uid, () => ({ granted: false, revokedAt: new Date().toISOString() }));
-    if (providerName) await pendingRevocationStore.save({ id: uid, providerName });
+    await Promise.all([
+      updateAiConsent(uid, () => ({ granted: false, revokedAt: new Date().toISOString() })),
+      providerName && pendingRevocationStore.save({ id: uid, providerName }),
+    ]);
   }
 
   function setContextFlag(category: ContextCategory, isEnabled: boolean): Promise<void> {

@@ -67,7 +67,8 @@ export async function saveDraft(threadId: string, text: string): Promise<void> {
     );
   }
   await chatMessageStore.remove([id]);
-  if (listThreadMessages(threadId).length === 0) await chatThreadStore.remove([threadId]);
+  // The first message sets the title. Counting messages would miss those that are unreadable.
+  if (!chatThreadStore.findRecord(threadId)?.title) await chatThreadStore.remove([threadId]);
 }
 
 /** Stores a message as `sending` at the end of its thread. A retry passes its existing `id`. */

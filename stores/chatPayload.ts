@@ -45,10 +45,11 @@ async function loadContextRecords(): Promise<ContextRecords> {
 export async function loadChatPayload(
   uid: string | undefined,
   threadId: string | undefined,
+  now = new Date(),
 ): Promise<ChatPayload> {
   const records = await loadContextRecords();
   const enabledCategories = listEnabledCategories(getAiConsent(uid));
-  const context = buildAiContext(records, enabledCategories, toLocalDate(new Date()));
+  const context = buildAiContext(records, enabledCategories, toLocalDate(now));
   const history = threadId ? selectHistory(listThreadMessages(threadId), enabledCategories) : [];
   const quotedCategories = history.flatMap((message) => message.contextCategories);
 

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { ChatSignInPrompt } from '~/components/chat/ChatSignInPrompt';
 import { ConversationStarters } from '~/components/chat/ConversationStarters';
 import { ThreadCard } from '~/components/chat/ThreadCard';
 import { ThreadOptionsSheet } from '~/components/chat/ThreadOptionsSheet';
+import { InlineNotice } from '~/components/common/InlineNotice';
 import { LoadingState } from '~/components/common/LoadingState';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
@@ -14,7 +16,7 @@ import { SectionHeader } from '~/components/common/SectionHeader';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
 import { sortThreads, type ChatThread } from '~/domain/chat';
 import { useIsChatLoaded } from '~/hooks/useChatThread';
-import { useRecords } from '~/hooks/useCollection';
+import { useIsEmpty, useRecords } from '~/hooks/useCollection';
 import { useSession } from '~/hooks/useSession';
 import { chatThreadStore } from '~/stores/chat';
 
@@ -22,6 +24,7 @@ export default function TalkRoute() {
   const { t } = useTranslation();
   const isAnonymous = useSession().status === 'signedOut';
   const isLoaded = useIsChatLoaded();
+  const isEmpty = useIsEmpty(chatThreadStore);
   const records = useRecords(chatThreadStore);
   const threads = useMemo(() => (isLoaded ? sortThreads(records) : []), [isLoaded, records]);
   const [selectedThread, setSelectedThread] = useState<ChatThread>();
@@ -38,6 +41,9 @@ export default function TalkRoute() {
             {isAnonymous ? <ChatSignInPrompt /> : <ConversationStarters />}
             {!isLoaded && <LoadingState />}
             {threads.length > 0 && <SectionHeader title={t('chat.threads.title')} />}
+            {isEmpty && !isAnonymous && (
+              <InlineNotice tone="success" icon={Lock} message={t('chat.threads.empty')} />
+            )}
           </View>
         }
       />

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
+import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 
 import { FactList, type Fact } from './FactList';
 
@@ -14,13 +16,13 @@ interface SignInPromptProps {
 /** What an anonymous user sees in place of a feature that needs an account. */
 export function SignInPrompt({ title, message, facts }: SignInPromptProps) {
   const { t } = useTranslation();
+  // On a short screen the button precedes the facts, so that it is visible without scrolling.
+  const isButtonFirst = useIsShortScreen();
+  const action = { label: t('common.signIn'), onPress: () => router.navigate('/sign-in') };
 
   return (
-    <EmptyState
-      title={title}
-      message={message}
-      action={{ label: t('common.signIn'), onPress: () => router.navigate('/sign-in') }}
-    >
+    <EmptyState title={title} message={message} action={isButtonFirst ? undefined : action}>
+      {isButtonFirst && <Button {...action} />}
       <FactList facts={facts} />
     </EmptyState>
   );

@@ -38,7 +38,7 @@ export function SignInStep({ title, message, onBack, children }: SignInStepProps
   return (
     <Screen onExit={onBack} backdrop={!isShortScreen && <CircleBackdrop height={176} />}>
       {isFocused && <HardwareBackHandler onBack={onBack} />}
-      <View className="items-center gap-1">
+      <View className="mb-1 items-center gap-1">
         {!isShortScreen && <Mascot size={112} />}
         <AppText role="heading" variant="question" className="text-center">
           {title}

@@ -4,12 +4,14 @@ import Square from 'lucide-react-native/icons/square';
 import { useDeferredValue, useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '~/components/common/IconButton';
 import { isSendableText } from '~/domain/chat';
 import { containsRiskPhrase } from '~/domain/riskPhrases';
 import { useChatDraft, usePendingMessageId } from '~/hooks/useChatThread';
 import { useDictation } from '~/hooks/useDictation';
+import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 import type { OutgoingMessage } from '~/hooks/useSendMessage';
 import { abortReply } from '~/stores/activeReplies';
 import { playImpactHaptic } from '~/utils/haptics';
@@ -44,6 +46,10 @@ export function Composer({
   const isReplying = usePendingMessageId(threadId) !== undefined;
   const deferredText = useDeferredValue(text);
   const hasRiskInDraft = useMemo(() => containsRiskPhrase(deferredText), [deferredText]);
+  const hasRisk = hasRiskInThread || hasRiskInDraft;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Above the keyboard, a short screen cannot hold both the crisis banner and the context bar.
+  const isContextBarHidden = useIsShortScreen() && isKeyboardVisible && hasRisk;
 
   function handleChangeText(newText: string) {
     stopDictation();
@@ -65,11 +71,11 @@ export function Composer({
         alwaysBounceVertical={false}
         contentContainerClassName="gap-2"
       >
-        {(hasRiskInThread || hasRiskInDraft) && <CrisisBanner />}
+        {hasRisk && <CrisisBanner />}
         <DictationPanel status={status} onStop={stopDictation} />
         {children}
       </ScrollView>
-      <ContextBar threadId={threadId} draftText={text} />
+      {!isContextBarHidden && <ContextBar threadId={threadId} draftText={text} />}
       <MessageField text={text} onChangeText={handleChangeText}>
         {isAvailable && status !== 'listening' && (
           <IconButton icon={Mic} label={t('chat.dictation.start')} onPress={startDictation} />

@@ -4,18 +4,37 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
+import { ChipScroller } from '~/components/common/ChipScroller';
 import { IconBadge } from '~/components/common/IconBadge';
 import { LeadAction } from '~/components/common/LeadAction';
 import { SectionHeader } from '~/components/common/SectionHeader';
+import { PAGE_GUTTER } from '~/constants/theme';
 
 import { AiDisclaimer } from './AiDisclaimer';
 import { STARTERS } from './starters';
 
-const MIN_CARD_WIDTH = 155;
+const MIN_CARD_WIDTH = 162;
+const CARD_GAP = 10;
 
 export function ConversationStarters() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const cardWidth = MIN_CARD_WIDTH * Math.max(1, fontScale);
+  const hasTwoColumns = 2 * (cardWidth + PAGE_GUTTER) + CARD_GAP <= width;
+
+  const cards = STARTERS.map(({ id, icon, tone }) => (
+    <View key={id} className="grow" style={{ width: cardWidth }}>
+      <Card
+        className="grow flex-row items-center gap-2.5"
+        onPress={() => router.navigate(`/talk/new?starter=${id}`)}
+      >
+        <IconBadge icon={icon} tone={tone} />
+        <AppText variant="compact" font="medium" className="flex-1">
+          {t(`chat.starters.${id}.title`)}
+        </AppText>
+      </Card>
+    </View>
+  ));
 
   return (
     <>
@@ -28,21 +47,11 @@ export function ConversationStarters() {
         <AiDisclaimer />
       </View>
       <SectionHeader title={t('chat.starters.title')} />
-      <View className="flex-row flex-wrap gap-2.5">
-        {STARTERS.map(({ id, icon, tone }) => (
-          <View key={id} className="shrink grow" style={{ flexBasis: MIN_CARD_WIDTH * fontScale }}>
-            <Card
-              className="grow flex-row items-center gap-2.5"
-              onPress={() => router.navigate(`/talk/new?starter=${id}`)}
-            >
-              <IconBadge icon={icon} tone={tone} />
-              <AppText variant="compact" font="medium" className="flex-1">
-                {t(`chat.starters.${id}.title`)}
-              </AppText>
-            </Card>
-          </View>
-        ))}
-      </View>
+      {hasTwoColumns ? (
+        <View className="flex-row flex-wrap gap-2.5">{cards}</View>
+      ) : (
+        <ChipScroller>{cards}</ChipScroller>
+      )}
     </>
   );
 }

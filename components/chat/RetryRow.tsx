@@ -11,8 +11,10 @@ export function RetryRow({ onRetry }: { onRetry?(): void }) {
   const { t } = useTranslation();
 
   return (
-    <View className="-mb-2 -mt-5 min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3">
-      <Tag icon={CircleAlert} tone="warning" label={t('chat.thread.failed')} />
+    <View className="-mb-2 -mt-5 flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="min-h-11 max-w-full justify-center">
+        <Tag icon={CircleAlert} tone="warning" label={t('chat.thread.failed')} />
+      </View>
       {onRetry && <TextLink icon={RotateCcw} label={t('common.retry')} onPress={onRetry} />}
     </View>
   );

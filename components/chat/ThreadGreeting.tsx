@@ -11,9 +11,11 @@ export function ThreadGreeting() {
 
   return (
     <View className="grow items-center justify-center">
-      <View className="mb-4 rounded-full bg-primaryTint p-5">
-        <Mascot size={isShortScreen ? 64 : 120} />
-      </View>
+      {!isShortScreen && (
+        <View className="mb-4 rounded-full bg-primaryTint p-5">
+          <Mascot size={120} />
+        </View>
+      )}
       <AppText variant="heading" className="text-center">
         {t('chat.thread.greeting')}
       </AppText>
