@@ -96,6 +96,15 @@ describe('toggles', () => {
     expect(listRequests(partnership)).toMatchObject([{ count: 1 }]);
   });
 
+  it('does not count a completion that was removed while the habit was unshared', () => {
+    const sent = clearQueue(setCompletion(createSharingPartnership(), 'walk'));
+    const removed = setCompletion(unshareHabit(sent, 'walk'), 'walk', { isCompleted: false });
+
+    const partnership = setCompletion(shareHabit(removed, 'walk', TODAY), 'read');
+
+    expect(listRequests(partnership)).toMatchObject([{ count: 1 }]);
+  });
+
   it('does not restore a dropped count when the habit is shared again', () => {
     const queued = setCompletion(createSharingPartnership(), 'walk');
     const sharedAgain = shareHabit(unshareHabit(queued, 'walk'), 'walk', TODAY);

@@ -22,8 +22,8 @@ export interface CompletionChange extends HabitDate {
 }
 
 /**
- * Adds or removes a shared completion and queues each total that it affects. A date before the
- * habit was shared, or too old for the server, changes nothing.
+ * Adds or removes a shared completion and queues each total that it affects. Nothing is added or
+ * queued for a date on which the habit was not shared, or that is too old for the server.
  */
 export function applyCompletionChange(
   partnership: Partnership,
@@ -33,7 +33,12 @@ export function applyCompletionChange(
   const { habitId, localDate } = habitDate;
   const startDate = partnership.sharingStartDates[habitId];
   const earliestDate = addLocalDays(today, -MAX_EVENT_AGE_DAYS);
-  if (!startDate || localDate < startDate || localDate < earliestDate) return partnership;
+  const otherCompletions = partnership.sharedCompletions.filter(
+    (completion) => completion.localDate >= earliestDate && !isSameHabitDate(completion, habitDate),
+  );
+  if (!startDate || localDate < startDate || localDate < earliestDate) {
+    return { ...partnership, sharedCompletions: otherCompletions };
+  }
 
   const linkedCommitmentIds = partnership.commitments
     .map(({ id }) => id)
@@ -45,9 +50,6 @@ export function applyCompletionChange(
   }));
   const otherCounts = partnership.queuedCounts.filter(
     (count) => !isSameHabitDate(count, habitDate),
-  );
-  const otherCompletions = partnership.sharedCompletions.filter(
-    (completion) => completion.localDate >= earliestDate && !isSameHabitDate(completion, habitDate),
   );
 
   return {

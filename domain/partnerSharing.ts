@@ -48,6 +48,10 @@ export function isSameHabitDate(first: HabitDate, second: HabitDate): boolean {
   return first.habitId === second.habitId && first.localDate === second.localDate;
 }
 
+export function hasCompletion(sharing: Sharing, habitDate: HabitDate): boolean {
+  return sharing.sharedCompletions.some((completion) => isSameHabitDate(completion, habitDate));
+}
+
 function isSameLink(first: Partial<HabitLink>, second: HabitLink): boolean {
   return first.habitId === second.habitId && first.commitmentId === second.commitmentId;
 }

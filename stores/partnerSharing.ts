@@ -1,6 +1,6 @@
 import type { Habit } from '~/domain/habits';
 import { applyCompletionChange } from '~/domain/partnerCounts';
-import { isHabitShared, isSameHabitDate, shareHabit, unshareHabit } from '~/domain/partnerSharing';
+import { hasCompletion, isHabitShared, shareHabit, unshareHabit } from '~/domain/partnerSharing';
 import type { Partnership } from '~/domain/partnerships';
 import { toLocalDate, type LocalDate } from '~/utils/dates';
 
@@ -12,9 +12,9 @@ export function listHabitPartnerships(habit: Habit): Partnership[] {
 }
 
 export function hasSharedCompletion(habit: Habit, localDate: LocalDate): boolean {
-  return listHabitPartnerships(habit)
-    .flatMap(({ sharedCompletions }) => sharedCompletions)
-    .some((completion) => isSameHabitDate(completion, { habitId: habit.id, localDate }));
+  return listHabitPartnerships(habit).some((partnership) =>
+    hasCompletion(partnership, { habitId: habit.id, localDate }),
+  );
 }
 
 /** Turns the partner's toggle for `habitId` on in `partnershipIds`, and off in all others. */
@@ -40,8 +40,14 @@ export async function recordSharedCompletion(
 ): Promise<void> {
   const change = { habitId: habit.id, localDate, isCompleted };
   const today = toLocalDate(new Date());
+  // A completion that was sent before sharing stopped must not count again after its removal.
+  const partnerships = partnershipStore
+    .getRecords()
+    .filter(
+      (partnership) => isHabitShared(partnership, habit) || hasCompletion(partnership, change),
+    );
   await Promise.all(
-    listHabitPartnerships(habit).map(({ id }) =>
+    partnerships.map(({ id }) =>
       partnershipStore.update(id, (partnership) =>
         applyCompletionChange(partnership, change, today),
       ),

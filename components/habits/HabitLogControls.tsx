@@ -35,14 +35,14 @@ export function HabitLogControls({ habit, progress }: { habit: Habit; progress: 
   if (!isDue) return null;
   const label = t(status === 'lapsed' ? 'habits.undoLapse' : 'habits.logLapse');
   return (
-    <View className="mr-1.5 py-1">
+    <View className="mr-1.5 shrink flex-row flex-wrap justify-end gap-x-2">
+      <ShareDayChip habit={habit} isLapsed={status === 'lapsed'} />
       <Chip
         role="button"
         label={label}
         accessibilityLabel={`${label}, ${habit.title}`}
         onPress={toggle.run}
       />
-      <ShareDayChip habit={habit} isLapsed={status === 'lapsed'} />
     </View>
   );
 }

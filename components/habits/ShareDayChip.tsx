@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '~/components/common/Chip';
@@ -20,12 +21,14 @@ export function ShareDayChip({ habit, isLapsed }: { habit: Habit; isLapsed: bool
   if (!isHabitShared || (isLapsed && !isDayShared)) return null;
   const label = t(isDayShared ? 'together.sharing.dayShared' : 'together.sharing.shareDay');
   return (
-    <Chip
-      role="checkbox"
-      label={label}
-      accessibilityLabel={`${label}, ${habit.title}`}
-      isSelected={isDayShared}
-      onPress={toggle.run}
-    />
+    <View className="mb-2">
+      <Chip
+        role="checkbox"
+        label={label}
+        accessibilityLabel={`${label}, ${habit.title}`}
+        isSelected={isDayShared}
+        onPress={toggle.run}
+      />
+    </View>
   );
 }

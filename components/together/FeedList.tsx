@@ -7,7 +7,6 @@ import { joinDetails } from '~/components/planner/joinDetails';
 import type { FeedItem } from '~/domain/partnerships';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDate, formatRelativeInstant } from '~/utils/dateFormats';
-import { toLocalDate } from '~/utils/dates';
 
 import { formatEventTitle } from './partnerLabels';
 import { EVENT_ICONS, EVENT_TONES } from './templateIcons';
@@ -23,13 +22,12 @@ export function FeedList({ items, isRecipientShown = false }: FeedListProps) {
   const today = useToday();
 
   function formatSubtitle({ partnership, event }: FeedItem): string {
-    const { at, localDate, senderUid } = event.data;
-    // A queued count can arrive on a later date than the one that it is for.
-    const isSentOnDate = toLocalDate(new Date(at)) === localDate;
+    const { type, at, localDate, senderUid } = event.data;
+    // The date of a partner in another time zone can be ahead of `today`.
+    const date = localDate > today ? today : localDate;
     return joinDetails(
-      isSentOnDate || localDate > today
-        ? formatRelativeInstant(at, today)
-        : formatRelativeDate(localDate, today),
+      // A count is the total of a date, and a queued one can arrive on a later date.
+      type === 'countUpdate' ? formatRelativeDate(date, today) : formatRelativeInstant(at, today),
       isRecipientShown &&
         senderUid === partnership.ownUid &&
         t('together.feed.recipient', { name: partnership.partnerName }),

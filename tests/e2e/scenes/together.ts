@@ -1,3 +1,4 @@
+import { EMULATOR_PORTS } from '~/dev/backend/addresses';
 import { callFunction } from '~/dev/backend/emulatorClient';
 import { COMMITMENT_TERMS } from '~/tests/server/support/partnerships';
 import { createUser } from '~/tests/server/support/users';
@@ -30,6 +31,12 @@ async function submitCode(page, code) {
   await pressControl(page, 'See invitation');
 }
 
+async function showInvitePreview(page) {
+  const { code } = await callFunction('createInvite', {}, await createUser('Partner B'));
+  await submitCode(page, code);
+  await getControl(page, 'Become partners').waitFor();
+}
+
 async function submitInviteName(page, displayName) {
   await signInAsNewUser(page);
   await pressControl(page, 'Invite a partner');
@@ -59,7 +66,7 @@ async function showSharing(page) {
 
 async function showSharedReduceHabit(page) {
   await pressControl(page, 'Add your first habit');
-  await page.getByText(/^Cut/).filter({ visible: true }).first().click();
+  await getText(page, 'Cut down').click();
   await enterText(page, 'Title', 'Late scrolling');
   await choosePartner(page);
   await pressControl(page, 'Done');
@@ -86,12 +93,15 @@ export const scenes: Scene[] = [
     },
     '/together/join',
   ),
+  createScene('invite-preview', showInvitePreview, '/together/join'),
   createScene(
-    'invite-preview',
+    'invite-accepted',
     async (page) => {
-      const { code } = await callFunction('createInvite', {}, await createUser('Partner B'));
-      await submitCode(page, code);
-      await getControl(page, 'Become partners').waitFor();
+      await showInvitePreview(page);
+      await pressControl(page, 'Become partners');
+      await enterText(page, 'Name your partners see', 'Partner A');
+      await pressControl(page, 'Accept invitation');
+      await getControl(page, 'Go to Together').waitFor();
     },
     '/together/join',
   ),
@@ -100,6 +110,20 @@ export const scenes: Scene[] = [
     await showHistory(page);
     await page.context().setOffline(true);
     await getText(page, /what we last knew/).waitFor();
+  }),
+  createScene('unreachable-after-restart', async (page) => {
+    const partners = await signInWithPartner(page);
+    const displayName = 'Partner with a very long name';
+    await callFunction('setDisplayName', { displayName }, partners.invitee);
+    await addPartnerHistory(partners, await getPageDate(page));
+    await getText(page, /is proud of you/).waitFor();
+    await page.route(
+      ({ port }) => port === String(EMULATOR_PORTS.firestore),
+      (route) => route.abort(),
+    );
+    await page.reload();
+    await getText(page, /what we last knew/).waitFor();
+    await getText(page, displayName).first().waitFor();
   }),
   createScene('celebration', async (page) => {
     await signInWithPartner(page);
