@@ -25,7 +25,7 @@ export function SplitRow({ onPress, children, ...content }: SplitRowProps) {
       <PressableScale onPress={onPress} className="shrink grow" style={{ flexBasis }}>
         <RowContent {...content} />
       </PressableScale>
-      <View className="flex-row items-center gap-1">{children}</View>
+      <View className="max-w-full flex-row items-center gap-1">{children}</View>
     </View>
   );
 }
