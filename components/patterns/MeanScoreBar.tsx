@@ -2,23 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
-import { MAX_CHROME_FONT_SCALE, MOOD_COLORS } from '~/constants/theme';
-import { useColors } from '~/context/ThemeContext';
-import { MOOD_SCORES, roundMoodScore } from '~/domain/mood';
+import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
+import { MOOD_SCORES } from '~/domain/mood';
 import type { SampleSummary } from '~/domain/patternsComparison';
 
 import { formatMeanScore } from './patternFindings';
 
+interface MeanScoreBarProps {
+  label: string;
+  sample: SampleSummary;
+  isFinding: boolean;
+}
+
 /** The bar is grey while the sample is too small to compare. */
-export function MeanScoreBar({ label, sample }: { label: string; sample: SampleSummary }) {
+export function MeanScoreBar({ label, sample, isFinding }: MeanScoreBarProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { dayCount, meanScore = 0, missingDayCount } = sample;
   const isComparable = missingDayCount === 0;
+  const fillClassName = isFinding ? 'bg-primary' : 'bg-primaryContainer';
 
   return (
     <View accessible className="flex-row items-center gap-3">
-      <View className="w-[30%]">
+      <View className="w-1/3">
         <AppText variant="secondary" font="medium" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {label}
         </AppText>
@@ -28,11 +33,8 @@ export function MeanScoreBar({ label, sample }: { label: string; sample: SampleS
       </View>
       <View className="h-5 flex-1 overflow-hidden rounded-lg bg-background">
         <View
-          className="h-5 rounded-lg"
-          style={{
-            width: `${(meanScore / MOOD_SCORES.length) * 100}%`,
-            backgroundColor: isComparable ? MOOD_COLORS[roundMoodScore(meanScore)] : colors.border,
-          }}
+          className={`h-5 rounded-lg ${isComparable ? fillClassName : 'bg-border'}`}
+          style={{ width: `${(meanScore / MOOD_SCORES.length) * 100}%` }}
         />
       </View>
       <AppText

@@ -15,6 +15,9 @@ export function PatternCard({ topic }: { topic: PatternTopic }) {
   const { t } = useTranslation();
   const { icon, tone, title, subtitle = t('patterns.scale'), bars } = topic;
   const findings = listFindings([topic]);
+  const findingSamples = topic.comparisons
+    .filter(({ status }) => status === 'finding')
+    .map(({ group }) => group);
 
   return (
     <Card className="gap-2.5">
@@ -22,7 +25,7 @@ export function PatternCard({ topic }: { topic: PatternTopic }) {
         <RowContent icon={icon} tone={tone} title={title} subtitle={subtitle} />
       </View>
       {bars.map((bar) => (
-        <MeanScoreBar key={bar.label} {...bar} />
+        <MeanScoreBar key={bar.label} {...bar} isFinding={findingSamples.includes(bar.sample)} />
       ))}
       <View className="mt-1 flex-row flex-wrap gap-2 border-t border-border pt-3">
         {findings.map((finding) => (

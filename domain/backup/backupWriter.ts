@@ -9,6 +9,8 @@ import {
 
 const RECORDS_PER_WRITE = 200;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+/** Upper bound of the text around one photo's data, and of the text that ends the document. */
+const MAX_WRAPPER_LENGTH = 100;
 
 export type AppendText = (text: string) => Promise<void>;
 
@@ -26,7 +28,6 @@ async function writeRecords(source: BackupSource, appendText: AppendText): Promi
 
   function appendRecordText(text: string) {
     textLength += text.length;
-    assertRecordTextLength(textLength);
     return appendText(text);
   }
 
@@ -72,7 +73,9 @@ export async function writeBackup(
   source: BackupSource,
   appendText: AppendText,
 ): Promise<Pick<Backup, 'exportedAt' | 'isComplete'>> {
-  const recordTextLength = await writeRecords(source, appendText);
+  const wrapperLength = (source.photoNames.length + 1) * MAX_WRAPPER_LENGTH;
+  const recordTextLength = (await writeRecords(source, appendText)) + wrapperLength;
+  assertRecordTextLength(recordTextLength);
   const freeByteCount = MAX_BACKUP_BYTES - recordTextLength * MAX_UTF8_BYTES_PER_CODE_UNIT;
   const photoCount = await writePhotos(source, appendText, freeByteCount);
   const isComplete = !source.hasUnreadableRecords && photoCount === source.photoNames.length;

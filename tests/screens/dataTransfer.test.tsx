@@ -112,6 +112,18 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
 
+  it('asks before it discards an answer', async () => {
+    const { services } = await renderApp({ path: '/settings/import' });
+    await pressControl(/^Daylio/);
+    await chooseFile(services, createDaylioCsv([{ mood: 'źle' }]));
+    await pressControl('Next');
+    await pressControl('Low', 'radio');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('keeps the answers for a retry after a failed write', async () => {
     const { services } = await openImport('daylio', createDaylioCsv([{ mood: 'źle' }]));
     await pressControl('Next');

@@ -33,7 +33,7 @@ describe('patterns', () => {
     await openWithHistory('/mood', 21);
 
     expect(screen.getByText('Higher on “Walk” days')).toBeOnTheScreen();
-    expect(screen.getByText('4.0 on 11 days, against 2.0 on 10')).toBeOnTheScreen();
+    expect(screen.getByText('4.0 (11 days) against 2.0 (10 days)')).toBeOnTheScreen();
   });
 
   it('says how many more days are needed', async () => {
@@ -54,7 +54,7 @@ describe('patterns', () => {
 
     await pressControl('All time', 'radio');
 
-    expect(screen.getByText('4.0 on 11 days, against 2.0 on 10')).toBeOnTheScreen();
+    expect(screen.getByText('4.0 (11 days) against 2.0 (10 days)')).toBeOnTheScreen();
   });
 });
 
