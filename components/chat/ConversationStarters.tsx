@@ -13,7 +13,7 @@ import { PAGE_GUTTER } from '~/constants/theme';
 import { AiDisclaimer } from './AiDisclaimer';
 import { STARTERS } from './starters';
 
-const MIN_CARD_WIDTH = 162;
+const MIN_CARD_WIDTH = 168;
 const CARD_GAP = 10;
 
 export function ConversationStarters() {
