@@ -5,6 +5,7 @@ import { createAuthClient } from './authClient';
 import { createChatClient } from './chatClient';
 import { createConsentClient } from './consentClient';
 import { createFunctionClient } from './functionClient';
+import { createPartnerClient } from './partnerClient';
 
 /** Returns the services that share one Firebase session. */
 export function createServerClients(config: AppConfig, getPersistence: () => Persistence) {
@@ -14,5 +15,6 @@ export function createServerClients(config: AppConfig, getPersistence: () => Per
     functionClient: createFunctionClient(config, authClient),
     chatClient: createChatClient(config, authClient),
     consentClient: createConsentClient(config),
+    partnerClient: createPartnerClient(config),
   };
 }

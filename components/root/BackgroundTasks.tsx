@@ -1,15 +1,27 @@
-import { useAccountEffects } from '~/hooks/wiring/useAccountEffects';
-import { useDataEffects } from '~/hooks/wiring/useDataEffects';
-import { usePlanningEffects } from '~/hooks/wiring/usePlanningEffects';
-import { useReflectionEffects } from '~/hooks/wiring/useReflectionEffects';
-import { useTogetherEffects } from '~/hooks/wiring/useTogetherEffects';
+import { useAiConsentSync } from '~/hooks/useAiConsentSync';
+import { useCacheCleanup } from '~/hooks/useCacheCleanup';
+import { useHealthSync } from '~/hooks/useHealthSync';
+import { useNotificationRouting } from '~/hooks/useNotificationRouting';
+import { useOrphanPhotoCleanup } from '~/hooks/useOrphanPhotoCleanup';
+import { usePartnerCountSync } from '~/hooks/usePartnerCountSync';
+import { useReminderSync } from '~/hooks/useReminderSync';
+import { useSessionSync } from '~/hooks/useSessionSync';
+import { useTimerCompletion } from '~/hooks/useTimerCompletion';
+import { useTimerNotification } from '~/hooks/useTimerNotification';
 
 /** Runs the workflows that belong to no screen. As a leaf, it never re-renders the navigator. */
 export function BackgroundTasks() {
-  usePlanningEffects();
-  useReflectionEffects();
-  useAccountEffects();
-  useTogetherEffects();
-  useDataEffects();
+  useSessionSync();
+  useAiConsentSync();
+  usePartnerCountSync();
+  useReminderSync();
+  useHealthSync();
+  useNotificationRouting();
+  useTimerCompletion('focus');
+  useTimerCompletion('meditation');
+  useTimerNotification('focus');
+  useTimerNotification('meditation');
+  useOrphanPhotoCleanup();
+  useCacheCleanup();
   return null;
 }

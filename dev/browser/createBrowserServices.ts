@@ -1,27 +1,34 @@
 import type { AppConfig } from '~/services/appConfig';
+import { createServerClients } from '~/services/createServerClients';
 import type { Services } from '~/services/createServices';
+import { loadAuthSdk } from '~/services/firebase';
 import { createLinkOpener } from '~/services/linkOpener';
+import { createNetworkMonitor } from '~/services/networkMonitor';
+import { createPasskeyAuthenticator } from '~/services/passkeyAuthenticator';
 import type { KeyValueStorage } from '~/utils/keyValueStorage';
 
 import { createFakeServices } from '../fakes/createFakeServices';
+import { browserBellPlayer } from './browserBellPlayer';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { createBrowserAccountServices } from './wiring/account';
-import { createBrowserDataServices } from './wiring/data';
-import { createBrowserPlanningServices } from './wiring/planning';
-import { createBrowserReflectionServices } from './wiring/reflection';
-import { createBrowserTogetherServices } from './wiring/together';
+import { browserFilePicker, createBrowserFileSharer } from './browserFiles';
+import { browserPhotoPicker, createBrowserPhotoStore } from './browserPhotos';
+import { browserTextSharer } from './browserTextSharer';
 
 /** Returns the real services that run in a browser, and fakes for the others. */
 export function createBrowserServices(config: AppConfig, storage: KeyValueStorage): Services {
   return {
     ...createFakeServices(),
-    storage,
+    ...createServerClients(config, () => loadAuthSdk().browserLocalPersistence),
+    bellPlayer: browserBellPlayer,
     dateTimePicker: { presentation: 'inline', InlinePicker: BrowserDateTimePicker },
+    filePicker: browserFilePicker,
+    fileSharer: createBrowserFileSharer(),
     linkOpener: createLinkOpener('web'),
-    ...createBrowserPlanningServices(config),
-    ...createBrowserReflectionServices(config),
-    ...createBrowserAccountServices(config),
-    ...createBrowserTogetherServices(config),
-    ...createBrowserDataServices(config),
+    networkMonitor: createNetworkMonitor(),
+    passkeyAuthenticator: createPasskeyAuthenticator(config),
+    photoPicker: browserPhotoPicker,
+    photoStore: createBrowserPhotoStore(),
+    storage,
+    textSharer: browserTextSharer,
   };
 }

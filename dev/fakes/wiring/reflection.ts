@@ -1,5 +1,0 @@
-import { createFakeBellPlayer } from '../fakeBellPlayer';
-
-export function createFakeReflectionServices() {
-  return { bellPlayer: createFakeBellPlayer() };
-}

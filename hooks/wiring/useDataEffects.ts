@@ -1,5 +1,0 @@
-import { useCacheCleanup } from '../useCacheCleanup';
-
-export function useDataEffects(): void {
-  useCacheCleanup();
-}

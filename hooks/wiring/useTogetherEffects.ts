@@ -1,5 +1,0 @@
-import { usePartnerCountSync } from '../usePartnerCountSync';
-
-export function useTogetherEffects(): void {
-  usePartnerCountSync();
-}

@@ -1,9 +1,0 @@
-import { aiConsentStore, pendingRevocationStore } from '../aiConsent';
-import { chatMessageStore, chatThreadStore } from '../chat';
-
-export const accountCollections = [
-  aiConsentStore,
-  pendingRevocationStore,
-  chatThreadStore,
-  chatMessageStore,
-];

@@ -1,3 +1,0 @@
-import { libraryBookmarkStore, libraryNoteStore } from '../library';
-
-export const libraryCollections = [libraryNoteStore, libraryBookmarkStore];

@@ -1,3 +1,0 @@
-import { partnershipStore } from '../partnerships';
-
-export const togetherCollections = [partnershipStore];
