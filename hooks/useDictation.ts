@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -13,9 +14,13 @@ export type DictationStatus = 'idle' | 'listening' | 'denied' | 'failed';
 export function useDictation(text: string, onChangeText: (text: string) => void) {
   const { speechRecognizer } = useServices();
   const isFocused = useIsFocused();
-  const [isAvailable] = useState(() => speechRecognizer.isAvailable());
+  const [isAvailable, setIsAvailable] = useState(false);
   const [status, setStatus] = useState<DictationStatus>('idle');
   const stopDictation = () => setStatus('idle');
+
+  useEffect(() => {
+    speechRecognizer.isAvailable().then(setIsAvailable, noop);
+  }, [speechRecognizer]);
 
   if (!isFocused && status === 'listening') stopDictation();
   useAppStateChange((state) => {

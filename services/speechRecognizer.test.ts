@@ -1,23 +1,28 @@
 import { ExpoSpeechRecognitionModule as nativeModule } from 'expo-speech-recognition';
+import { EventEmitter } from 'node:events';
 
 import { createSpeechRecognizer } from './speechRecognizer';
 
-const mockListeners = {};
+const mockEmitter = new EventEmitter();
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     supportsOnDeviceRecognition: jest.fn(),
+    getSupportedLocales: jest.fn(async () => ({ locales: ['en-US'] })),
+    setAudioSessionActiveIOS: jest.fn(),
     start: jest.fn(),
     abort: jest.fn(),
     addListener(eventName, listener) {
-      mockListeners[eventName] = listener;
-      return { remove: () => delete mockListeners[eventName] };
+      mockEmitter.on(eventName, listener);
+      return { remove: () => mockEmitter.off(eventName, listener) };
     },
   },
 }));
 
 const listener = { onTranscript: jest.fn(), onEnd: jest.fn() };
 const startListening = () => createSpeechRecognizer({ OS: 'ios' }).startListening(listener);
+
+afterEach(() => mockEmitter.removeAllListeners());
 
 it.each([
   ['ios', '18.0', true, true],
@@ -26,10 +31,10 @@ it.each([
   ['android', 32, true, false],
 ])(
   'on %s %s with on-device support %s, availability is %s',
-  (OS, Version, isSupported, expected) => {
+  async (OS, Version, isSupported, expected) => {
     nativeModule.supportsOnDeviceRecognition.mockReturnValue(isSupported);
 
-    expect(createSpeechRecognizer({ OS, Version }).isAvailable()).toBe(expected);
+    expect(await createSpeechRecognizer({ OS, Version }).isAvailable()).toBe(expected);
   },
 );
 
@@ -44,9 +49,9 @@ it('requires on-device recognition in the device locale', () => {
 it('appends a partial result to the final ones', () => {
   startListening();
 
-  mockListeners.result({ isFinal: false, results: [{ transcript: 'Hel' }] });
-  mockListeners.result({ isFinal: true, results: [{ transcript: 'Hello.' }] });
-  mockListeners.result({ isFinal: false, results: [{ transcript: ' I feel' }] });
+  mockEmitter.emit('result', { isFinal: false, results: [{ transcript: 'Hel' }] });
+  mockEmitter.emit('result', { isFinal: true, results: [{ transcript: 'Hello.' }] });
+  mockEmitter.emit('result', { isFinal: false, results: [{ transcript: ' I feel' }] });
 
   expect(listener.onTranscript).toHaveBeenLastCalledWith('Hello. I feel');
 });
@@ -57,8 +62,8 @@ it.each([
 ])('reports an end after the error %s as %s', (error, expectedOutcome) => {
   startListening();
 
-  mockListeners.error({ error });
-  mockListeners.end();
+  mockEmitter.emit('error', { error });
+  mockEmitter.emit('end');
 
   expect(listener.onEnd).toHaveBeenLastCalledWith(expectedOutcome);
 });
@@ -69,5 +74,23 @@ it('releases the microphone and its listeners when stopped', () => {
   stopListening();
 
   expect(nativeModule.abort).toHaveBeenCalled();
-  expect(mockListeners).toEqual({});
+  expect(mockEmitter.listenerCount('result')).toBe(0);
+});
+
+it('is unavailable on iOS when the device locale has no exact match', async () => {
+  nativeModule.supportsOnDeviceRecognition.mockReturnValue(true);
+  nativeModule.getSupportedLocales.mockResolvedValueOnce({ locales: ['en-GB'] });
+
+  expect(await createSpeechRecognizer({ OS: 'ios' }).isAvailable()).toBe(false);
+});
+
+it('deactivates the iOS audio session at the end', () => {
+  nativeModule.setAudioSessionActiveIOS.mockClear();
+  startListening();
+
+  mockEmitter.emit('end');
+
+  expect(nativeModule.setAudioSessionActiveIOS.mock.calls).toEqual([
+    [false, { notifyOthersOnDeactivation: true }],
+  ]);
 });

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit/util/attempt';
 import {
   ExpoSpeechRecognitionModule as recognizer,
   type ExpoSpeechRecognitionErrorCode,
@@ -22,7 +23,7 @@ export interface RecognitionListener {
 
 /** Speech recognition that never sends audio off the device. */
 export interface SpeechRecognizer {
-  isAvailable(): boolean;
+  isAvailable(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Returns a function that releases the microphone and removes `listener`. */
   startListening(listener: RecognitionListener): () => void;
@@ -60,6 +61,21 @@ function startListening({ onTranscript, onEnd }: RecognitionListener): () => voi
   };
 }
 
+/** iOS needs an exact match, and another locale could send the audio to Apple. */
+async function isDeviceLocaleSupported(): Promise<boolean> {
+  const { locales } = await recognizer.getSupportedLocales({});
+  return locales.includes(getLanguageTag());
+}
+
+/** The library leaves its iOS audio session active, which keeps other apps' audio paused. */
+function releaseAudioSessionOnEnd(): void {
+  const subscription = recognizer.addListener('end', () => {
+    subscription.remove();
+    // The call throws while other audio of this app, such as a timer's bell, is playing.
+    attempt(() => recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true }));
+  });
+}
+
 export function createSpeechRecognizer(platform: {
   OS: string;
   Version: string | number;
@@ -68,9 +84,15 @@ export function createSpeechRecognizer(platform: {
     platform.OS !== 'android' || Number(platform.Version) >= MIN_ANDROID_API_LEVEL;
 
   return {
-    isAvailable: () => canEnforceOnDevice && recognizer.supportsOnDeviceRecognition(),
+    async isAvailable() {
+      if (!canEnforceOnDevice || !recognizer.supportsOnDeviceRecognition()) return false;
+      return platform.OS !== 'ios' || isDeviceLocaleSupported();
+    },
     // The speech recognition permission of iOS is needed only for recognition on Apple's servers.
     requestPermission: async () => (await recognizer.requestMicrophonePermissionsAsync()).granted,
-    startListening,
+    startListening(listener) {
+      if (platform.OS === 'ios') releaseAudioSessionOnEnd();
+      return startListening(listener);
+    },
   };
 }

@@ -64,6 +64,7 @@ export default function BreathingRoute() {
     >
       <View className="grow items-center justify-between gap-3">
         <SegmentedControl
+          isCompact
           label={t('breathing.patternLabel')}
           options={BREATHING_PATTERN_IDS.map((id) => ({
             value: id,
@@ -93,6 +94,7 @@ export default function BreathingRoute() {
                 {t(`breathing.patterns.${patternId}.description`)}
               </AppText>
               <SegmentedControl
+                isCompact
                 label={t('breathing.lengthLabel')}
                 options={pattern.cycleCountOptions.map((count) => ({
                   value: count,

@@ -6,6 +6,7 @@ import { Screen } from '~/components/common/Screen';
 import { StepButtons } from '~/components/common/StepButtons';
 import { StepProgress } from '~/components/common/StepProgress';
 import { INSTRUMENTS } from '~/domain/instruments';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 import type { Questionnaire } from '~/hooks/useQuestionnaire';
 
@@ -20,6 +21,7 @@ export function QuestionScreen({ questionnaire }: { questionnaire: Questionnaire
   const { stem, items, options } = INSTRUMENTS[instrument];
   const item = items[itemIndex] ?? '';
   const isCompact = useIsShortScreen();
+  useAnnouncement(item);
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { AppText } from '~/components/common/AppText';
+import { FieldError } from '~/components/common/FieldError';
 import { TEXT_STYLES } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
 import { MAX_MESSAGE_LENGTH } from '~/functions/src/contracts/chat';
@@ -41,11 +41,7 @@ export function MessageField({ text, onChangeText, children }: MessageFieldProps
         />
         {children}
       </View>
-      {excessCount > 0 && (
-        <AppText role="alert" variant="secondary" color="danger">
-          {t('common.tooLong', { count: excessCount })}
-        </AppText>
-      )}
+      {excessCount > 0 && <FieldError message={t('common.tooLong', { count: excessCount })} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { TEXT_STYLES } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
+import { useMirroredText } from '~/hooks/useMirroredText';
 
 import { AppIcon } from './AppIcon';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const textProps = useMirroredText(value, onChangeText);
 
   return (
     <View className="flex-row items-center rounded-full border border-border bg-surface pl-4 pr-1">
@@ -33,8 +35,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         cursorColor={colors.accent}
         autoCorrect={false}
         returnKeyType="search"
-        value={value}
-        onChangeText={onChangeText}
+        {...textProps}
         className="min-h-12 min-w-0 flex-1 px-3"
         style={{ fontFamily, fontSize, color: colors.text }}
       />

@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Sizes the segments to their labels. In Yoga, growing segments widen an auto-sized parent. */
+  isCompact?: boolean;
   onChange: NoInfer<(value: Value) => void>;
 }
 
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>) {
   function handleSelect(selectedValue: Value) {
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => handleSelect(option.value)}
-            className="min-h-11 shrink grow py-[7px]"
+            className={`min-h-11 shrink py-[7px] ${isCompact ? 'grow-0' : 'grow'}`}
           >
             <View
               className={`grow justify-center rounded-[10px] px-3 py-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}

@@ -5,7 +5,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, MAX_CHROME_FONT_SCALE, SHADOWS } from '~/constants/theme';
@@ -24,6 +24,8 @@ const TABS = [
 ] as const;
 
 const TAB_WIDTH_PERCENTAGE = 100 / TABS.length;
+/** The top of the iOS inset is empty, but Android's navigation buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'ios' ? 8 : 0;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       className="-mt-7 rounded-t-[30px] bg-surface px-3"
-      style={[SHADOWS.tabBar, { paddingBottom: Math.max(insets.bottom - 8, 10) }]}
+      style={[SHADOWS.tabBar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 10) }]}
     >
       <View role="tablist" className="flex-row items-end">
         {TABS.map(({ routeName, labelKey, icon }, index) => {

@@ -4,8 +4,10 @@ import { TextInput, View } from 'react-native';
 
 import { TEXT_STYLES } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
+import { useMirroredText } from '~/hooks/useMirroredText';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 const { fontFamily, fontSize } = TEXT_STYLES.body;
 
@@ -33,6 +35,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const textProps = useMirroredText(inputProps.value, inputProps.onChangeText);
   const [isFocused, setIsFocused] = useState(false);
 
   const excessCount = inputProps.value.length - (characterLimit ?? Infinity);
@@ -66,6 +69,7 @@ export function TextField({
           className={`rounded-2xl px-4 py-3 ${inputProps.multiline ? 'max-h-32 min-h-20' : 'min-h-[52px]'}`}
           style={{ fontFamily, fontSize, color: colors.text }}
           {...inputProps}
+          {...textProps}
         />
         {characterLimit !== undefined && inputProps.multiline && (
           <AppText variant="label" color="textMuted" className="px-4 pb-2 text-right">
@@ -73,11 +77,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {errorMessage ? (
-        <AppText role="alert" variant="secondary" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
       {hint && !errorMessage ? (
         <AppText variant="secondary" color="textMuted">
           {hint}

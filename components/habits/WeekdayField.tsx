@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
+import { FieldError } from '~/components/common/FieldError';
 import { GroupLabel } from '~/components/common/GroupLabel';
 import { PressableScale } from '~/components/common/PressableScale';
 import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
@@ -57,9 +58,7 @@ export function WeekdayField({ days, hint, onChange }: WeekdayFieldProps) {
         })}
       </View>
       {days.length === 0 ? (
-        <AppText role="alert" variant="secondary" color="danger">
-          {t('habits.editor.daysError')}
-        </AppText>
+        <FieldError message={t('habits.editor.daysError')} />
       ) : (
         <AppText variant="secondary" color="textMuted">
           {hint ?? formatSchedule(days)}

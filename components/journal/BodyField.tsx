@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useColors } from '~/context/ThemeContext';
@@ -22,7 +22,7 @@ export function BodyField(props: BodyFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const [webViewProps] = useState(createEditorWebViewProps);
+  const [webViewProps] = useState(() => createEditorWebViewProps(Platform.OS));
 
   // React Native's Keyboard.dismiss ignores a web view, whose keyboard would then cover Crisis.
   useFocusEffect(useCallback(() => () => void KeyboardController.dismiss(), []));
@@ -35,7 +35,8 @@ export function BodyField(props: BodyFieldProps) {
         label={t('journal.editor.bodyLabel')}
         placeholder={t('journal.editor.bodyPlaceholder')}
         colors={colors}
-        fontSize={FONT_SIZE * fontScale}
+        // Android's web view applies the system text size itself.
+        fontSize={Platform.OS === 'android' ? FONT_SIZE : FONT_SIZE * fontScale}
         maxLength={MAX_JOURNAL_TEXT_LENGTH}
       />
     </View>

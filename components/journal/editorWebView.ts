@@ -9,14 +9,14 @@ const ADD_POLICY_SCRIPT = `document.head.append(Object.assign(document.createEle
 }));`;
 
 /** Returns the props of one web view that stays on the editor's page and loads nothing remote. */
-export function createEditorWebViewProps(): DOMProps {
+export function createEditorWebViewProps(platform: string): DOMProps {
   let pageUrl: string | undefined;
 
   return {
-    useExpoDOMWebView: false,
+    // On Android, react-native-webview can supply the initial props after the page has read them,
+    // which leaves the editor blank. Expo's web view supplies them synchronously.
+    useExpoDOMWebView: platform === 'android',
     injectedJavaScript: ADD_POLICY_SCRIPT,
-    // Android supplies the initial props before the page's scripts run only if this is not empty.
-    injectedJavaScriptBeforeContentLoaded: 'true;',
     onLoadStart({ nativeEvent }) {
       pageUrl ??= nativeEvent.url;
     },
@@ -29,7 +29,5 @@ export function createEditorWebViewProps(): DOMProps {
     contentInsetAdjustmentBehavior: 'never',
     hideKeyboardAccessoryView: true,
     keyboardDisplayRequiresUserAction: false,
-    // `fontSize` already includes the system text size, which Android would apply again.
-    textZoom: 100,
   };
 }

@@ -19,6 +19,7 @@ export function MoodRangeSection({ title, ranges }: { title: string; ranges: Moo
     <>
       <SectionHeader title={title}>
         <SegmentedControl
+          isCompact
           label={t('mood.chart.rangeLabel')}
           options={ranges.map((value) => ({ value, label: t(`mood.chart.ranges.${value}`) }))}
           value={range}

@@ -7,6 +7,7 @@ import { AppText } from '~/components/common/AppText';
 import { Checkbox } from '~/components/common/Checkbox';
 import { IconBadge } from '~/components/common/IconBadge';
 import type { Tone } from '~/constants/theme';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 import { toggleItem } from '~/utils/arrays';
 
@@ -21,12 +22,14 @@ export function GroundingStep({ sense, itemCount, icon, tone }: GroundingStepPro
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
+  const title = t(`grounding.senses.${sense}.title`);
+  useAnnouncement(title);
 
   return (
     <View className="grow items-center justify-center gap-3">
       <IconBadge icon={icon} tone={tone} size={isShortScreen ? 72 : 168} isRound />
-      <AppText role="heading" aria-live="polite" variant="question" className="text-center">
-        {t(`grounding.senses.${sense}.title`)}
+      <AppText role="heading" variant="question" className="text-center">
+        {title}
       </AppText>
       <AppText color="textMuted" className="text-center">
         {t(`grounding.senses.${sense}.message`)}

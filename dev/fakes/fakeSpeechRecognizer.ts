@@ -7,7 +7,7 @@ const WORD_INTERVAL_MS = 250;
 export function createFakeSpeechRecognizer(): SpeechRecognizer & { isPermitted: boolean } {
   return {
     isPermitted: true,
-    isAvailable: () => true,
+    isAvailable: async () => true,
     async requestPermission() {
       return this.isPermitted;
     },

@@ -60,6 +60,7 @@ describe('Android', () => {
       'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
+      'SCHEDULE_EXACT_ALARM',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
@@ -73,6 +74,12 @@ describe('Android', () => {
 
   it('is excluded from cloud backup', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('is excluded from device-to-device transfer', () => {
+    expect(manifest.application[0].$['android:dataExtractionRules']).toBe(
+      '@xml/data_extraction_rules',
+    );
   });
 
   it.each([
