@@ -1,6 +1,6 @@
 import { createGoal, createMilestone } from '~/tests/support/planningFactories';
 
-import { listDueMilestones, listTodayGoals } from './goals';
+import { getGoalChanges, listDueMilestones, listTodayGoals } from './goals';
 
 const TODAY = '2026-06-04';
 
@@ -30,4 +30,12 @@ describe('listTodayGoals', () => {
 
     expect(listTodayGoals(goals, TODAY).map(({ id }) => id)).toEqual(['due', 'reminder']);
   });
+});
+
+it('returns only the edited fields of a draft, including a cleared one', () => {
+  const goal = createGoal({ dueDate: '2026-07-01', milestones: [createMilestone()] });
+
+  const changes = getGoalChanges({ ...goal, title: 'Run a 10K ', dueDate: undefined }, goal);
+
+  expect(changes).toStrictEqual({ title: 'Run a 10K', dueDate: undefined });
 });

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { compareStrings } from '~/utils/arrays';
@@ -108,6 +110,11 @@ export function buildGoal(draft: GoalDraft): Unsaved<Goal> {
     why: draft.why?.trim() || undefined,
     notes: draft.notes?.trim() || undefined,
   };
+}
+
+/** Returns only the edited fields, so that saving keeps changes made on another screen. */
+export function getGoalChanges(draft: GoalDraft, originalDraft: GoalDraft): Partial<Goal> {
+  return pickBy(buildGoal(draft), (value, key) => !isEqual(value, originalDraft[key]));
 }
 
 /** Active goals are ordered by due date, and the others by latest change. */

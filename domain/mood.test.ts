@@ -22,14 +22,14 @@ describe('createMoodDraft', () => {
     ['9', 3],
     [undefined, 3],
   ])('maps the score parameter %s to %d', (score, expectedScore) => {
-    expect(createMoodDraft({ score }, NOW).score).toBe(expectedScore);
+    expect(createMoodDraft({ score }, '2026-06-04').score).toBe(expectedScore);
   });
 
   it.each([
     ['2026-05-20', '2026-05-20'],
-    ['2026-06-05', '2026-06-04'],
-    ['2026-02-30', '2026-06-04'],
+    ['2026-06-05', undefined],
+    ['2026-02-30', undefined],
   ])('maps the date parameter %s to %s', (date, expectedDate) => {
-    expect(createMoodDraft({ date }, NOW).timestamp.localDate).toBe(expectedDate);
+    expect(createMoodDraft({ date }, '2026-06-04').timestamp?.localDate).toBe(expectedDate);
   });
 });

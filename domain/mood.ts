@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { compareStrings } from '~/utils/arrays';
-import { MS_PER_MINUTE, toInstant, toLocalDate, type LocalTime } from '~/utils/dates';
+import {
+  MS_PER_MINUTE,
+  toInstant,
+  toLocalDate,
+  type LocalDate,
+  type LocalTime,
+} from '~/utils/dates';
 
 import { instantSchema, localDateSchema, recordSchema, type Unsaved } from './records';
 
@@ -30,7 +36,8 @@ export interface MoodDraft {
   score: MoodScore;
   feelings: string[];
   note: string;
-  timestamp: MoodTimestamp;
+  /** Absent until the user chooses one. The entry then takes the time at which it is saved. */
+  timestamp?: MoodTimestamp;
 }
 
 /** Records `instant` with the date and UTC offset that it has in the device's time zone. */
@@ -50,19 +57,21 @@ export function getMoodLocalTime({ createdAt, utcOffsetMinutes }: MoodTimestamp)
 }
 
 /** Starts a draft from route parameters. An invalid `score` or a `date` not in the past is ignored. */
-export function createMoodDraft(params: { score?: string; date?: string }, now: Date): MoodDraft {
+export function createMoodDraft(
+  params: { score?: string; date?: string },
+  today: LocalDate,
+): MoodDraft {
   const date = localDateSchema.safeParse(params.date).data;
-  const instant = date && date < toLocalDate(now) ? toInstant(date) : now;
   return {
     score: MOOD_SCORES.find((score) => String(score) === params.score) ?? 3,
     feelings: [],
     note: '',
-    timestamp: createMoodTimestamp(instant),
+    timestamp: date && date < today ? createMoodTimestamp(toInstant(date)) : undefined,
   };
 }
 
-export function buildMoodEntry(id: string, draft: MoodDraft): Unsaved<MoodEntry> {
-  const { createdAt, localDate, utcOffsetMinutes } = draft.timestamp;
+export function buildMoodEntry(id: string, draft: MoodDraft, now: Date): Unsaved<MoodEntry> {
+  const { createdAt, localDate, utcOffsetMinutes } = draft.timestamp ?? createMoodTimestamp(now);
   return {
     id,
     createdAt,

@@ -54,7 +54,7 @@ export const RISK_PHRASES = {
     `(tired|sick|exhausted|done|fed up|enough) (of|with) (living|life|this life|my life) ${END}`,
     '(tired of|sick of|done with|done|hate|cant stand) (being alive|existing)',
     '(rather|sooner) (be dead|(not|never) (exist|be alive|wake up(?! early| at))|die(?! than))',
-    `${DONT_WANT_TO} (live|be here|be around|wake up|go on|carry on|keep going|continue) ${END}`,
+    `${DONT_WANT_TO} (live|be here|be around|wake up( tomorrow)?|go on|carry on|keep going|continue) ${END}`,
     `${DONT_WANT_TO} (be alive|stay alive|exist|(keep|continue|go on) (on )?living|live (this|my) life)`,
     `${DONT_WANT_TO} (live|be) (in|on) (this|a) (world|earth|planet)`,
     '(let me die|please kill me|kill me please|someone (would |to )?kill me)',

@@ -13,6 +13,7 @@ const RISK_EXAMPLES = {
   ],
   'a passive wish': [
     "wish I wouldn't wake up",
+    "I don't want to wake up tomorrow",
     'I want to stop existing',
     'tired of living',
     'rather be dead',

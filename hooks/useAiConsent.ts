@@ -1,19 +1,23 @@
+import { useStore } from 'zustand';
+
 import { useServices } from '~/context/ServicesContext';
-import { resolveAiConsent, type AiConsent, type ContextCategory } from '~/domain/aiConsent';
+import { type AiConsent, type ContextCategory } from '~/domain/aiConsent';
 import { abortAllReplies } from '~/stores/activeReplies';
 import {
   aiConsentStore,
   getAiConsent,
   pendingRevocationStore,
+  revokedAccountStore,
   updateAiConsent,
 } from '~/stores/aiConsent';
 
-import { useSingleton } from './useCollection';
 import { useSession } from './useSession';
 
 /** Returns the choices of the signed-in account, or the defaults if it has made none. */
 export function useAiConsent(): AiConsent {
-  return resolveAiConsent(useSingleton(aiConsentStore), useSession().uid);
+  useStore(aiConsentStore.store);
+  useStore(revokedAccountStore);
+  return getAiConsent(useSession().uid);
 }
 
 export function useAiConsentActions(uid: string) {
@@ -32,16 +36,19 @@ export function useAiConsentActions(uid: string) {
       throw error;
     }
     await updateAiConsent(uid, () => ({ ...grant, grantedAt, revokedAt: undefined }));
+    revokedAccountStore.setState({ uid: undefined });
   }
 
   /** Needs no connection: `useAiConsentSync` sends the revocation when there is one. */
   async function revokeConsent(): Promise<void> {
     const { providerName } = getAiConsent(uid);
+    revokedAccountStore.setState({ uid });
     abortAllReplies();
     await Promise.all([
       updateAiConsent(uid, () => ({ granted: false, revokedAt: new Date().toISOString() })),
       providerName && pendingRevocationStore.save({ id: uid, providerName }),
     ]);
+    revokedAccountStore.setState({ uid: undefined });
   }
 
   function setContextFlag(category: ContextCategory, isEnabled: boolean): Promise<void> {

@@ -8,6 +8,7 @@ import { chatMessageStore, chatThreadStore, listThreadMessages, saveDraft } from
 
 import { useAutosave } from './useAutosave';
 import { useIsLoaded } from './useCollection';
+import { useLeaveGuard } from './useLeaveGuard';
 
 export function useIsChatLoaded(): boolean {
   const areThreadsLoaded = useIsLoaded(chatThreadStore);
@@ -32,7 +33,10 @@ export function useChatDraft(threadId: string, defaultText: string) {
   const [text, setText] = useState(
     () => chatMessageStore.findRecord(getDraftId(threadId))?.text ?? defaultText,
   );
-  const { scheduleSave, flush } = useAutosave((draft: string) => saveDraft(threadId, draft));
+  const { status, scheduleSave, flush } = useAutosave((draft: string) =>
+    saveDraft(threadId, draft),
+  );
+  const guard = useLeaveGuard(status === 'failed');
 
   function changeText(newText: string) {
     setText(newText);
@@ -44,5 +48,5 @@ export function useChatDraft(threadId: string, defaultText: string) {
     void flush();
   }
 
-  return { text, changeText, clearText };
+  return { text, guard, changeText, clearText };
 }

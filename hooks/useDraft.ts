@@ -16,5 +16,5 @@ export function useDraft<Draft extends object>(initialDraft: Draft) {
     }));
   }
 
-  return { draft, updateDraft, guard };
+  return { draft, originalDraft, updateDraft, guard };
 }

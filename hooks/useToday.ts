@@ -2,7 +2,13 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getDayPeriod, type DayPeriod } from '~/domain/dayPeriod';
-import { MS_PER_MINUTE, toLocalDate, type LocalDate } from '~/utils/dates';
+import {
+  MS_PER_MINUTE,
+  toLocalDate,
+  toLocalTime,
+  type LocalDate,
+  type LocalTime,
+} from '~/utils/dates';
 
 const listeners = new Set<() => void>();
 let stopClock: (() => void) | undefined;
@@ -41,6 +47,10 @@ function subscribeToClock(listener: () => void): () => void {
 /** Returns the current local date. It updates at midnight and on return to the foreground. */
 export function useToday(): LocalDate {
   return useSyncExternalStore(subscribeToClock, () => toLocalDate(new Date()));
+}
+
+export function useCurrentTime(): LocalTime {
+  return useSyncExternalStore(subscribeToClock, () => toLocalTime(new Date()));
 }
 
 export function useDayPeriod(): DayPeriod {

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import {
   aiConsentSchema,
   DEFAULT_AI_CONSENT,
@@ -24,8 +26,12 @@ export const pendingRevocationStore = new Collection({
   getPartitionKey: () => 'all',
 });
 
+/** Not persisted: it blocks sends from the moment of a revocation, even if its write fails. */
+export const revokedAccountStore = createStore<{ uid?: string }>(() => ({}));
+
 export function getAiConsent(uid: string | undefined): AiConsent {
-  return resolveAiConsent(aiConsentStore.getValue(), uid);
+  const consent = resolveAiConsent(aiConsentStore.getValue(), uid);
+  return revokedAccountStore.getState().uid === uid ? { ...consent, granted: false } : consent;
 }
 
 /** Starts from the defaults if the stored consent belongs to another uid. */

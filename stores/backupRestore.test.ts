@@ -10,6 +10,7 @@ import { goalStore } from './goals';
 import { habitStore } from './habits';
 import { openStores } from './hydration';
 import { moodEntryStore } from './moodEntries';
+import { profileStore } from './profile';
 
 const LATER_INSTANT = '2026-06-03T12:00:00.000Z';
 const OLDER_ENTRY = createMoodEntry({ score: 1 });
@@ -121,3 +122,17 @@ describe('photos', () => {
     expect(await photoStore.listNames()).toEqual(['photo.jpg']);
   });
 });
+
+it.each([
+  [undefined, 'DE'],
+  ['GB', 'GB'],
+])(
+  'with the crisis region %s on the phone and DE in the file, keeps %s',
+  async (region, expectedRegion) => {
+    await profileStore.updateValue({ region });
+
+    await restoreRecords({ profile: [{ ...profileStore.getValue(), region: 'DE' }] });
+
+    expect(profileStore.getValue().region).toBe(expectedRegion);
+  },
+);

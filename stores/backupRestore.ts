@@ -10,6 +10,7 @@ import {
 } from './bulkOperations';
 import { exportStatusStore } from './exportStatus';
 import { habitStore } from './habits';
+import { profileStore } from './profile';
 import { collections } from './registry';
 
 /** Replaces `shared` of each incoming habit with the phone's value, which is false by default. */
@@ -31,7 +32,7 @@ function areAllRecordsNewer(instant: string): boolean {
 
 /** Photos are written first, so an interruption never leaves a goal without its photos. */
 export function applyRestore(
-  { file, changes, photoNames, missingPhotoNames, exportedAt, isComplete }: RestorePlan,
+  { file, changes, photoNames, missingPhotoNames, region, exportedAt, isComplete }: RestorePlan,
   photoWriter: PhotoWriter,
   onProgress?: ProgressListener,
 ): Promise<void> {
@@ -54,6 +55,7 @@ export function applyRestore(
     await mergeInBatches(changes.map(keepSharingSettings), (progress) =>
       onProgress?.(photoWeight + progress * (1 - photoWeight)),
     );
+    if (region && !profileStore.getValue().region) await profileStore.updateValue({ region });
     if (isLastExport)
       await exportStatusStore.updateValue({ lastExport: { exportedAt, isComplete } });
   });

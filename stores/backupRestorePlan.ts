@@ -10,6 +10,7 @@ import { goalStore, listUnattachedPhotos } from './goals';
 import { loadAllStores } from './hydration';
 import type { Collection } from './persistence/Collection';
 import { FORMAT_VERSION } from './persistence/database';
+import { profileStore } from './profile';
 import { collections } from './registry';
 
 export interface PhotoWriter {
@@ -22,6 +23,8 @@ export interface RestorePlan extends Pick<BackupIndex, 'exportedAt' | 'isComplet
   /** The records that the phone lacks or has in an older version. */
   changes: CollectionRecords[];
   missingPhotoNames: ReadonlySet<string>;
+  /** The crisis region that was chosen on the exporting phone. */
+  region: string | undefined;
   /** Records that the phone has in the same or a newer version. */
   unchangedCount: number;
   /** Records that fail their schema or belong to an unknown collection. */
@@ -79,5 +82,7 @@ export async function planRestore(
 
   const missingNames = await listMissingPhotos(changes, photoWriter);
   const missingPhotoNames = new Set(intersection(backup.photoNames, missingNames));
-  return { ...backup, file, changes, missingPhotoNames, unchangedCount, invalidCount };
+  const { name, schema } = profileStore.definition;
+  const region = schema.safeParse(valuesByName[name]?.[0]).data?.region;
+  return { ...backup, file, changes, missingPhotoNames, region, unchangedCount, invalidCount };
 }

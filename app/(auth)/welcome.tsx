@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,17 +11,23 @@ import { Screen } from '~/components/common/Screen';
 import { DisclaimerCard } from '~/components/onboarding/DisclaimerCard';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { acceptDisclaimer } from '~/stores/profile';
 
 export default function WelcomeRoute() {
   const { t } = useTranslation();
+  const { inviteCode } = useLocalSearchParams<{ inviteCode?: string }>();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const isShortScreen = useIsShortScreen();
   const [isAccepted, setIsAccepted] = useState(false);
 
   const finishOnboarding = useAsyncAction(async ({ shouldSignIn }: { shouldSignIn: boolean }) => {
     await acceptDisclaimer();
-    router.dismissTo('/');
-    if (shouldSignIn) router.navigate('/sign-in');
+    navigateWhenFocused(() => {
+      router.dismissTo('/');
+      if (inviteCode) router.navigate({ pathname: '/together/join', params: { code: inviteCode } });
+      if (shouldSignIn) router.navigate('/sign-in');
+    });
   });
 
   return (

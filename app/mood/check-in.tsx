@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MoodEntryForm } from '~/components/mood/MoodEntryForm';
 import { buildMoodEntry, createMoodDraft } from '~/domain/mood';
+import { useToday } from '~/hooks/useToday';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { createId } from '~/utils/ids';
 
@@ -12,13 +13,13 @@ export default function CheckInRoute() {
   const params = useLocalSearchParams<{ score?: string; date?: string }>();
   // One id for the life of the form makes a repeated save replace the entry, not add another.
   const [id] = useState(createId);
-  const [initialDraft] = useState(() => createMoodDraft(params, new Date()));
+  const today = useToday();
 
   return (
     <MoodEntryForm
       title={t('mood.checkIn.title')}
-      initialDraft={initialDraft}
-      onSave={(draft) => moodEntryStore.save(buildMoodEntry(id, draft))}
+      initialDraft={createMoodDraft(params, today)}
+      onSave={(draft) => moodEntryStore.save(buildMoodEntry(id, draft, new Date()))}
       onSaved={() => router.replace({ pathname: '/mood/saved', params: { id } })}
     />
   );

@@ -23,7 +23,7 @@ export default function EditMoodEntryRoute() {
       key={entry.id}
       title={title}
       initialDraft={{ score, feelings, note, timestamp: entry }}
-      onSave={(draft) => moodEntryStore.save(buildMoodEntry(entry.id, draft))}
+      onSave={(draft) => moodEntryStore.save(buildMoodEntry(entry.id, draft, new Date()))}
       onDelete={() => moodEntryStore.remove([entry.id])}
     />
   );

@@ -12,8 +12,11 @@ import {
 } from '~/components/backup/restoreLabels';
 import { ResultStep } from '~/components/backup/ResultStep';
 import { InlineNotice } from '~/components/common/InlineNotice';
+import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
 import { useServices } from '~/context/ServicesContext';
+import { listReminders } from '~/domain/reminders';
 import { useFileFlow } from '~/hooks/useFileFlow';
+import { useReminderState } from '~/hooks/useReminderState';
 import { applyRestore } from '~/stores/backupRestore';
 import { planRestore } from '~/stores/backupRestorePlan';
 import { formatDate } from '~/utils/dateFormats';
@@ -24,6 +27,7 @@ export default function RestoreRoute() {
   const { t } = useTranslation();
   const { photoStore } = useServices();
   const { plan, ...flow } = useFileFlow((file) => planRestore(file, photoStore));
+  const hasReminders = listReminders(useReminderState()).length > 0;
   const header = t('backup.restore.header');
 
   if (!plan) {
@@ -52,6 +56,7 @@ export default function RestoreRoute() {
         title={t('backup.restore.resultTitle')}
         message={t('backup.restore.resultMessage')}
       >
+        {hasReminders && <RemindersOffNotice />}
         <RecordCounts counts={counts} />
       </ResultStep>
     );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
+import { DiscardDialog } from '~/components/common/DiscardDialog';
 import { GroupLabel } from '~/components/common/GroupLabel';
 import { ListGroup } from '~/components/common/ListGroup';
 import { PageHeading } from '~/components/common/PageHeading';
@@ -16,6 +17,7 @@ import {
   SUMMARY_SECTION_IDS,
 } from '~/domain/appointmentSummary';
 import { useAutosave } from '~/hooks/useAutosave';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { appointmentNoteStore } from '~/stores/appointmentNote';
 import { toggleItem } from '~/utils/arrays';
 
@@ -25,6 +27,7 @@ export default function SummaryRoute() {
   const [sectionIds, setSectionIds] = useState(DEFAULT_SUMMARY_OPTIONS.sectionIds);
   const [note, setNote] = useState(appointmentNoteStore.getValue().text);
   const autosave = useAutosave((text: string) => appointmentNoteStore.updateValue({ text }));
+  const guard = useLeaveGuard(autosave.status === 'failed');
 
   function handleNoteChange(text: string) {
     setNote(text);
@@ -77,6 +80,7 @@ export default function SummaryRoute() {
           />
         ))}
       </ListGroup>
+      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ConfirmDialog } from '~/components/common/ConfirmDialog';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
 import { useServices } from '~/context/ServicesContext';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useRequest } from '~/hooks/useRequest';
 import { useSignOut } from '~/hooks/useSignOut';
 import { pendingRevocationStore } from '~/stores/aiConsent';
@@ -19,7 +20,7 @@ import { RequestErrorNotice } from './RequestErrorNotice';
 export function DeleteAccountRow({ uid }: { uid: string }) {
   const { t } = useTranslation();
   const { functionClient } = useServices();
-  const navigation = useNavigation();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const signOut = useSignOut();
   const deletion = useRequest();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,10 +32,9 @@ export function DeleteAccountRow({ uid }: { uid: string }) {
     await signOut();
     await pendingRevocationStore.remove([uid]);
     showToast(t('account.deletion.done'));
-    // Crisis can have been opened during the request, and must stay open.
-    if (!navigation.isFocused()) return;
-    if (shouldDeleteLocalData) router.replace('/settings/delete-data');
-    else navigateBack();
+    navigateWhenFocused(
+      shouldDeleteLocalData ? () => router.replace('/settings/delete-data') : navigateBack,
+    );
   }
 
   return (

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '~/components/common/ConfirmDialog';
 import { ListRow } from '~/components/common/ListRow';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useSignOut } from '~/hooks/useSignOut';
 import { navigateBack } from '~/utils/navigation';
 import { showToast } from '~/utils/toast';
 
 export function SignOutRow() {
   const { t } = useTranslation();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   const label = t('account.signOut.label');
@@ -19,7 +21,7 @@ export function SignOutRow() {
     async () => {
       await signOut();
       showToast(t('account.signOut.done'));
-      navigateBack();
+      navigateWhenFocused(navigateBack);
     },
     () => showToast(t('account.signOut.failed'), 'danger'),
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DiscardDialog } from '~/components/common/DiscardDialog';
 import { IconButton } from '~/components/common/IconButton';
 import { isSendableText } from '~/domain/chat';
 import { containsRiskPhrase } from '~/domain/riskPhrases';
@@ -41,7 +42,7 @@ export function Composer({
   children,
 }: ComposerProps) {
   const { t } = useTranslation();
-  const { text, changeText, clearText } = useChatDraft(threadId, defaultText);
+  const { text, guard, changeText, clearText } = useChatDraft(threadId, defaultText);
   const { isAvailable, status, startDictation, stopDictation } = useDictation(text, changeText);
   const isReplying = usePendingMessageId(threadId) !== undefined;
   const deferredText = useDeferredValue(text);
@@ -89,6 +90,7 @@ export function Composer({
           onPress={isReplying ? () => abortReply(threadId) : handleSend}
         />
       </MessageField>
+      <DiscardDialog guard={guard} />
     </View>
   );
 }

@@ -15,11 +15,11 @@ interface ThreadOptionsProps {
   onClose(): void;
 }
 
-// The text is state inside the portal, which passes its parent's props on one render late.
-function RenameForm({ thread, onClose }: ThreadOptionsProps) {
+export function ThreadOptionsSheet({ thread, onClose }: ThreadOptionsProps) {
   const { t } = useTranslation();
   const [title, setTitle] = useState(thread.title ?? '');
 
+  const isRenamed = isValidTitle(title) && title !== thread.title;
   const renaming = useAsyncAction(async () => {
     if (!isValidTitle(title)) return;
     await chatThreadStore.update(thread.id, () => ({ title: title.trim() }));
@@ -27,7 +27,7 @@ function RenameForm({ thread, onClose }: ThreadOptionsProps) {
   });
 
   return (
-    <>
+    <Sheet isOpen title={t('chat.threads.options')} onClose={isRenamed ? renaming.run : onClose}>
       <TextField
         label={t('chat.threads.name')}
         value={title}
@@ -42,16 +42,6 @@ function RenameForm({ thread, onClose }: ThreadOptionsProps) {
         isPending={renaming.isPending}
         onPress={renaming.run}
       />
-    </>
-  );
-}
-
-export function ThreadOptionsSheet({ thread, onClose }: ThreadOptionsProps) {
-  const { t } = useTranslation();
-
-  return (
-    <Sheet isOpen title={t('chat.threads.options')} onClose={onClose}>
-      <RenameForm thread={thread} onClose={onClose} />
       <DeleteButton
         label={t('chat.threads.delete')}
         dialogTitle={t('chat.threads.deleteTitle')}

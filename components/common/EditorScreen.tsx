@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import type { LeaveGuard } from '~/hooks/useLeaveGuard';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { playSuccessHaptic } from '~/utils/haptics';
 import { navigateBack } from '~/utils/navigation';
 
@@ -34,17 +35,18 @@ export function EditorScreen({
   deletion,
   children,
 }: EditorScreenProps) {
+  const navigateWhenFocused = useNavigateWhenFocused();
   const save = useAsyncAction(async () => {
     await onSave();
     playSuccessHaptic();
     guard.allowLeaving();
-    onSaved();
+    navigateWhenFocused(onSaved);
   });
 
   async function handleDelete() {
     await deletion?.onDelete();
     guard.allowLeaving();
-    navigateBack();
+    navigateWhenFocused(navigateBack);
   }
 
   return (

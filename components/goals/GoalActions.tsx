@@ -11,6 +11,7 @@ import { ListRow } from '~/components/common/ListRow';
 import { useServices } from '~/context/ServicesContext';
 import { GOAL_STATUSES, type Goal, type GoalStatus } from '~/domain/goals';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { goalStore } from '~/stores/goals';
 import { playSuccessHaptic } from '~/utils/haptics';
 import { navigateBack } from '~/utils/navigation';
@@ -20,6 +21,7 @@ const STATUS_ICONS = { active: RotateCcw, done: CircleCheck, archived: Archive }
 
 export function GoalActions({ goal }: { goal: Goal }) {
   const { t } = useTranslation();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const services = useServices();
   const statusChange = useAsyncAction(async (status: GoalStatus) => {
     await goalStore.update(goal.id, () => ({ status }));
@@ -29,7 +31,7 @@ export function GoalActions({ goal }: { goal: Goal }) {
 
   async function handleDelete() {
     await goalStore.remove([goal.id]);
-    navigateBack();
+    navigateWhenFocused(navigateBack);
     // After a failure, the next start deletes the files.
     await services.photoStore.deletePhotos(goal.attachments).catch(noop);
   }

@@ -12,6 +12,7 @@ import { ReminderTimeRow } from '~/components/reminders/ReminderTimeRow';
 import {
   buildGoal,
   createDefaultGoal,
+  getGoalChanges,
   isValidGoalDraft,
   MAX_GOAL_FIELD_LENGTH,
   MAX_GOAL_NOTES_LENGTH,
@@ -48,9 +49,16 @@ function createGoalDraft(source: PlanSource | undefined): GoalDraft {
 
 export function GoalForm({ goal, source }: GoalFormProps) {
   const { t } = useTranslation();
-  const { draft, updateDraft, guard } = useDraft<GoalDraft>(goal ?? createGoalDraft(source));
+  const { draft, originalDraft, updateDraft, guard } = useDraft<GoalDraft>(
+    goal ?? createGoalDraft(source),
+  );
   const updateGoal: GoalUpdater = async (getChanges) => updateDraft(getChanges);
   const photos = useGoalPhotos(draft.attachments, updateGoal);
+
+  function saveGoal() {
+    if (!goal) return goalStore.save(buildGoal(draft));
+    return goalStore.update(goal.id, () => getGoalChanges(draft, originalDraft));
+  }
 
   return (
     <EditorScreen
@@ -58,7 +66,7 @@ export function GoalForm({ goal, source }: GoalFormProps) {
       saveLabel={t('goals.editor.save')}
       isValid={isValidGoalDraft(draft) && !photos.isAdding}
       guard={guard}
-      onSave={() => goalStore.save(buildGoal(draft))}
+      onSave={saveGoal}
       onSaved={goal ? navigateBack : () => router.replace(`/goals/${draft.id}`)}
     >
       <TextField

@@ -23,6 +23,7 @@ import {
 } from '~/domain/habitSchedule';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useHabitProgress } from '~/hooks/useHabitProgress';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useToday } from '~/hooks/useToday';
 import { deleteHabit, habitStore } from '~/stores/habits';
 import { formatTime } from '~/utils/dateFormats';
@@ -36,6 +37,7 @@ import { HabitTiles } from './HabitTiles';
 
 export function HabitDetail({ habit }: { habit: Habit }) {
   const { t } = useTranslation();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const today = useToday();
   const progress = useHabitProgress(habit);
   const isActive = isHabitActive(habit);
@@ -45,7 +47,7 @@ export function HabitDetail({ habit }: { habit: Habit }) {
 
   async function handleDelete() {
     await deleteHabit(habit.id);
-    navigateBack();
+    navigateWhenFocused(navigateBack);
   }
 
   return (

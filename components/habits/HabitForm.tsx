@@ -16,7 +16,7 @@ import { MAX_TITLE_LENGTH } from '~/domain/titles';
 import { useDraft } from '~/hooks/useDraft';
 import type { PlanSource } from '~/hooks/usePlanSource';
 import { useToday } from '~/hooks/useToday';
-import { habitStore } from '~/stores/habits';
+import { habitLogStore, habitStore } from '~/stores/habits';
 import { listHabitPartnerships, setHabitPartnerships } from '~/stores/partnerSharing';
 import { createId } from '~/utils/ids';
 
@@ -49,7 +49,8 @@ export function HabitForm({ habit, source }: HabitFormProps) {
 
   async function saveHabit() {
     const { partnershipIds, ...habitDraft } = draft;
-    await habitStore.save(buildHabit(habitDraft, habit, today));
+    const logs = await habitLogStore.loadRecords();
+    await habitStore.save(buildHabit(habitDraft, habit, logs, today));
     await setHabitPartnerships(draft.id, partnershipIds);
   }
 

@@ -10,6 +10,7 @@ import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useRecord } from '~/hooks/useCollection';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 import { useJournalDraft } from '~/hooks/useJournalDraft';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useToday } from '~/hooks/useToday';
 import { journalEntryStore } from '~/stores/journalEntries';
 import { formatRelativeDate } from '~/utils/dateFormats';
@@ -28,6 +29,7 @@ import { TitleField } from './TitleField';
 
 export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }) {
   const today = useToday();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const editorRef = useRef<RichTextEditorHandle>(null);
   const { draft, status, guard, prefillDraft, updateDraft, saveDraft, deleteEntry } =
     useJournalDraft(initialDraft);
@@ -105,7 +107,7 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }) 
       {sheetName === 'actions' && (
         <EntryActionsSheet
           onConvert={convertEntry.run}
-          onDelete={() => deleteEntry().then(navigateBack)}
+          onDelete={() => deleteEntry().then(() => navigateWhenFocused(navigateBack))}
           onClose={closeSheet}
         />
       )}

@@ -6,22 +6,25 @@ import { View } from 'react-native';
 import { DateTimePickerTrigger } from '~/components/common/DateTimePickerTrigger';
 import { TextLink } from '~/components/common/TextLink';
 import { createMoodTimestamp, getMoodLocalTime, type MoodTimestamp } from '~/domain/mood';
-import { useToday } from '~/hooks/useToday';
+import { useCurrentTime, useToday } from '~/hooks/useToday';
 import { formatRelativeDate, formatTime } from '~/utils/dateFormats';
 import { toInstant, toLocalDate, toLocalTime } from '~/utils/dates';
 import { showToast } from '~/utils/toast';
 
 interface MoodTimestampFieldProps {
-  timestamp: MoodTimestamp;
+  /** Without a timestamp, the field follows the clock. */
+  timestamp: MoodTimestamp | undefined;
   onChange(timestamp: MoodTimestamp): void;
 }
 
 export function MoodTimestampField({ timestamp, onChange }: MoodTimestampFieldProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const localTime = getMoodLocalTime(timestamp);
-  const pickerValue = toInstant(timestamp.localDate, localTime);
-  const dateLabel = formatRelativeDate(timestamp.localDate, today);
+  const currentTime = useCurrentTime();
+  const localDate = timestamp?.localDate ?? today;
+  const localTime = timestamp ? getMoodLocalTime(timestamp) : currentTime;
+  const pickerValue = toInstant(localDate, localTime);
+  const dateLabel = formatRelativeDate(localDate, today);
   const timeLabel = formatTime(localTime);
 
   function handleChange(instant: Date) {
@@ -52,7 +55,7 @@ export function MoodTimestampField({ timestamp, onChange }: MoodTimestampFieldPr
         mode="time"
         title={t('mood.checkIn.timeTitle')}
         value={pickerValue}
-        onChange={(time) => handleChange(toInstant(timestamp.localDate, toLocalTime(time)))}
+        onChange={(time) => handleChange(toInstant(localDate, toLocalTime(time)))}
         renderTrigger={(openPicker) => (
           <TextLink
             icon={Clock}

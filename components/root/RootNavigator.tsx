@@ -12,9 +12,14 @@ export function RootNavigator() {
   return (
     <AppLockGate>
       <Stack
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 the default takes horizontal gestures from sliders and the photo viewer.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
         screenLayout={({ route, children }) => (
-          <OnboardingGate routeName={route.name}>{children}</OnboardingGate>
+          <OnboardingGate route={route}>{children}</OnboardingGate>
         )}
       />
       <BackgroundTasks />

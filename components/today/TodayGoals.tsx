@@ -11,6 +11,7 @@ import { MilestoneRow } from '~/components/goals/MilestoneRow';
 import { joinDetails } from '~/components/planner/joinDetails';
 import { listDueMilestones, listTodayGoals } from '~/domain/goals';
 import { useIsLoaded, useRecords } from '~/hooks/useCollection';
+import { useNotificationPermission } from '~/hooks/useNotificationPermission';
 import { useToday } from '~/hooks/useToday';
 import { goalStore } from '~/stores/goals';
 import { formatTime } from '~/utils/dateFormats';
@@ -21,6 +22,7 @@ export function TodayGoals({ isTimelineEmpty }: { isTimelineEmpty: boolean }) {
   const today = useToday();
   const goals = listTodayGoals(useRecords(goalStore), today);
   const isLoaded = useIsLoaded(goalStore);
+  const { areRemindersOff } = useNotificationPermission();
 
   if (isTimelineEmpty && isLoaded && goals.length === 0) {
     return (
@@ -41,6 +43,7 @@ export function TodayGoals({ isTimelineEmpty }: { isTimelineEmpty: boolean }) {
         title={goal.title}
         subtitle={joinDetails(
           goal.reminderAt && t('goals.reminderAt', { time: formatTime(goal.reminderAt) }),
+          goal.reminderAt && areRemindersOff && t('reminders.off'),
           goal.dueDate && formatDueDate(goal.dueDate, today),
         )}
         href={`/goals/${goal.id}`}

@@ -2,13 +2,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { clamp } from 'es-toolkit/math/clamp';
 
 import { listSuggestedFeelings } from '~/domain/feelings';
-import {
-  buildMoodEntry,
-  createMoodTimestamp,
-  roundMoodScore,
-  type MoodEntry,
-  type MoodScore,
-} from '~/domain/mood';
+import { buildMoodEntry, roundMoodScore, type MoodEntry, type MoodScore } from '~/domain/mood';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { getWeekday, toInstant } from '~/utils/dates';
 
@@ -49,13 +43,12 @@ export function createSampleMoodEntries(context: SampleContext): MoodEntry[] {
       .map((instant) => {
         const score = roundMoodScore(clamp(baseline + (getRandom() - 0.5) * 2.2, 1, 5));
         const feelings = listSuggestedFeelings(score, []);
-        const entry = buildMoodEntry(createId(), {
+        const draft = {
           score,
           feelings: uniq([pickItem(feelings.slice(0, 3)), pickItem(feelings)]),
           note: getRandom() < 0.4 ? pickItem(NOTES[score]) : '',
-          timestamp: createMoodTimestamp(instant),
-        });
-        return { ...entry, updatedAt: entry.createdAt };
+        };
+        return { ...buildMoodEntry(createId(), draft, instant), updatedAt: instant.toISOString() };
       });
   });
 }

@@ -104,3 +104,9 @@ describe('parseDateColumn', () => {
     expect(parseDates(['5. listopada 2018', '5. rujna 2018'])[0]).toBe('2018-10-05');
   });
 });
+
+it('rejects a date after tomorrow', () => {
+  const cells = ['2026-06-05', '2026-06-06'].map((dateText, line) => ({ dateText, line }));
+
+  expect([...parseDateColumn(cells, { today: '2026-06-04' }).keys()]).toEqual(['2026-06-05']);
+});

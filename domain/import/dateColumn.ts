@@ -92,7 +92,7 @@ export function parseDateColumn(
         { line, value: dateText, candidates },
       );
     }
-    if (localDate) localDatesByText.set(dateText, localDate);
+    if (localDate && localDate <= (maxDate ?? localDate)) localDatesByText.set(dateText, localDate);
   }
   return localDatesByText;
 }

@@ -41,7 +41,8 @@ export function buildMoodRecords(entries: readonly ImportedMoodEntry[], journalT
     const timestamp = createTimestamp(entry);
     const feelings = uniq(entry.feelings.map(normalizeFeeling));
     const draft = { score, feelings, timestamp, note: hasLongNote(entry) ? '' : note };
-    moodEntries.push({ ...buildMoodEntry(id, draft), updatedAt: IMPORTED_UPDATED_AT });
+    const moodEntry = buildMoodEntry(id, draft, new Date(timestamp.createdAt));
+    moodEntries.push({ ...moodEntry, updatedAt: IMPORTED_UPDATED_AT });
 
     if (hasLongNote(entry)) {
       journalEntries.push({

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { RequestError } from '~/domain/requestErrors';
-import { aiConsentStore } from '~/stores/aiConsent';
+import { aiConsentStore, revokedAccountStore } from '~/stores/aiConsent';
 import { moodEntryStore } from '~/stores/moodEntries';
 import {
   completeReply,
@@ -26,6 +26,8 @@ async function toggleSetting(name) {
   await pressControl(name, 'switch');
   await pressControl('Back');
 }
+
+beforeEach(() => revokedAccountStore.setState({ uid: undefined }));
 
 describe('consent', () => {
   it('sends nothing when the server does not store the consent', async () => {
@@ -51,6 +53,19 @@ describe('consent', () => {
     await sendMessage('Hello');
 
     expect(screen.getByRole('button', { name: 'Agree and send' })).toBeDisabled();
+  });
+
+  it('blocks sends after a revocation that cannot be stored', async () => {
+    const { services } = await renderSignedIn();
+    const setItem = jest
+      .spyOn(services.storage, 'setItem')
+      .mockRejectedValue(new Error('disk full'));
+    await toggleSetting(CONSENT_SWITCH);
+    setItem.mockRestore();
+
+    await sendMessage('Hello');
+
+    expect(services.chatClient.streams).toEqual([]);
   });
 
   it('aborts a running stream when revoked', async () => {

@@ -125,6 +125,15 @@ describe('crisis banner', () => {
     expect([services.chatClient.streams, services.functionClient.calls]).toEqual([[], []]);
   });
 
+  it('shows for a draft while offline', async () => {
+    await renderSignedIn({ seed: ({ networkMonitor }) => networkMonitor.setIsOnline(false) });
+
+    enterText('Message', 'I want to kill myself');
+
+    expect(screen.getByText(CRISIS_BANNER)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   it('stays after the message is sent', async () => {
     const { services } = await renderSignedIn();
 

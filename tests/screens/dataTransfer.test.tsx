@@ -91,7 +91,7 @@ describe('import', () => {
     expect(screen.getByText('2')).toBeOnTheScreen();
     expect(screen.getByText('May 1, 2026 to June 1, 2026')).toBeOnTheScreen();
     expect(screen.getByText('Line 3')).toBeOnTheScreen();
-    expect(screen.getByText('Its date is missing or doesn’t exist')).toBeOnTheScreen();
+    expect(screen.getByText('Its date is missing, impossible or in the future')).toBeOnTheScreen();
   });
 
   it('has nothing to add the second time', async () => {

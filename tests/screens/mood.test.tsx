@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise/delay';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { moodEntryStore } from '~/stores/moodEntries';
@@ -86,6 +87,26 @@ describe('check-in', () => {
     await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('leaves Crisis open when a slow save finishes behind it', async () => {
+    const { services } = await renderApp({ path: '/mood/check-in' });
+    jest.spyOn(services.storage, 'setItem').mockImplementation(() => delay(500));
+
+    await pressControl('Save check-in');
+    await pressControl('Get help now');
+    await advanceTime(500);
+
+    expect(screen).toHavePathname('/crisis');
+  });
+
+  it('takes the date of the save when the form was left open overnight', async () => {
+    await renderApp({ path: '/mood/check-in' });
+    jest.setSystemTime(new Date('2026-06-05T20:00:00'));
+
+    await pressControl('Save check-in');
+
+    expect(moodEntryStore.getRecords()[0].localDate).toBe('2026-06-05');
   });
 
   it('offers support after a score of 1', async () => {

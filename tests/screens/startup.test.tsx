@@ -19,6 +19,15 @@ describe('onboarding', () => {
     expect(screen).toHavePathname('/welcome');
   });
 
+  it('opens an invitation link after the disclaimer is accepted', async () => {
+    await renderApp({ isOnboarded: false, path: '/together/join?code=ABCDEFGHJK' });
+
+    await pressControl('I understand', 'checkbox');
+    await pressControl('Continue without account');
+
+    expect(screen).toHavePathnameWithParams('/together/join?code=ABCDEFGHJK');
+  });
+
   it('opens Crisis before the disclaimer is accepted', async () => {
     await renderApp({ isOnboarded: false });
 

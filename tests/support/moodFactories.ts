@@ -1,4 +1,4 @@
-import { buildMoodEntry, createMoodTimestamp } from '~/domain/mood';
+import { buildMoodEntry } from '~/domain/mood';
 import { toInstant } from '~/utils/dates';
 
 export function createMoodEntry({
@@ -10,10 +10,10 @@ export function createMoodEntry({
   note = '',
   ...overrides
 } = {}) {
-  const timestamp = createMoodTimestamp(toInstant(localDate, localTime));
+  const instant = toInstant(localDate, localTime);
   return {
-    ...buildMoodEntry(id, { score, feelings, note, timestamp }),
-    updatedAt: timestamp.createdAt,
+    ...buildMoodEntry(id, { score, feelings, note }, instant),
+    updatedAt: instant.toISOString(),
     ...overrides,
   };
 }

@@ -13,6 +13,7 @@ import {
   type SafetyPlanSection,
 } from '~/domain/safetyPlan';
 import { useRecords } from '~/hooks/useCollection';
+import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useSafetyPlanForm } from '~/hooks/useSafetyPlanForm';
 import { safetyPlanItemStore } from '~/stores/safetyPlan';
 import { navigateBack } from '~/utils/navigation';
@@ -20,6 +21,7 @@ import { navigateBack } from '~/utils/navigation';
 /** Edits the section in the `section` parameter. Without one, it leads through every section. */
 export default function SafetyPlanEditRoute() {
   const { t } = useTranslation();
+  const navigateWhenFocused = useNavigateWhenFocused();
   const params = useLocalSearchParams();
   const onlySection = SAFETY_PLAN_SECTIONS.find((name) => name === params.section);
   const [section, setSection] = useState<SafetyPlanSection>(onlySection ?? 'warningSigns');
@@ -35,7 +37,7 @@ export default function SafetyPlanEditRoute() {
   function showNextPage() {
     if (nextSection) return setSection(nextSection);
     form.guard.allowLeaving();
-    navigateBack();
+    navigateWhenFocused(navigateBack);
   }
 
   return (
