@@ -10,7 +10,7 @@ const MAX_LINE_LENGTH = 280;
 const SECTION_SEPARATOR = '\n\n';
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-export interface AiContext {
+interface AiContext {
   /** Empty if no enabled category has a recent record. */
   text: string;
   /** The categories that `text` contains. */

@@ -27,7 +27,7 @@ const MAX_FEELING_COUNT = 6;
 
 export type SummarySectionId = (typeof SUMMARY_SECTION_IDS)[number];
 
-export interface SummaryOptions {
+interface SummaryOptions {
   dayCount: (typeof SUMMARY_DAY_COUNTS)[number];
   sectionIds: readonly SummarySectionId[];
 }

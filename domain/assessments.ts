@@ -22,7 +22,7 @@ export const assessmentResultSchema = recordSchema.extend({
 });
 
 export type AssessmentResult = z.infer<typeof assessmentResultSchema>;
-export type AssessmentScore = Pick<AssessmentResult, 'total' | 'rangeLabel' | 'selfHarmFlag'>;
+type AssessmentScore = Pick<AssessmentResult, 'total' | 'rangeLabel' | 'selfHarmFlag'>;
 
 function assertValidAnswers(instrument: InstrumentId, answers: readonly number[]): void {
   const { items, options } = INSTRUMENTS[instrument];

@@ -4,7 +4,7 @@ export const BREATHING_PATTERN_IDS = ['slow', 'box', 'fourSevenEight'] as const;
 
 export type BreathingPatternId = (typeof BREATHING_PATTERN_IDS)[number];
 
-export interface BreathingPhase {
+interface BreathingPhase {
   kind: 'inhale' | 'holdFull' | 'exhale' | 'holdEmpty';
   durationMs: number;
 }
@@ -15,7 +15,7 @@ export interface BreathingPattern {
   defaultCycleCount: number;
 }
 
-export interface BreathingPosition {
+interface BreathingPosition {
   cycleIndex: number;
   phase: BreathingPhase;
   phaseElapsedMs: number;

@@ -12,7 +12,7 @@ export function parseKeyResultValue(text: string): number | undefined {
   return KEY_RESULT_VALUE_PATTERN.test(text.trim()) ? Number(text.replace(',', '.')) : undefined;
 }
 
-export interface KeyResultTexts {
+interface KeyResultTexts {
   title: string;
   /** Absent for a new key result, whose baseline is `current`. */
   baseline?: string;

@@ -7,7 +7,7 @@ import { sortHabits, type Habit, type HabitLog } from './habits';
 
 const DUE_STATUSES: HabitDayStatus[] = ['done', 'missed', 'lapsed'];
 
-export interface HabitOutcome {
+interface HabitOutcome {
   habit: Habit;
   /** Scheduled dates outside pauses. Today is one of them only once it has a log. */
   dueDates: LocalDate[];

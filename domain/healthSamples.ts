@@ -16,7 +16,7 @@ export interface TimeInterval {
   endDate: Date;
 }
 
-export interface HealthSamples {
+interface HealthSamples {
   sleep: readonly TimeInterval[];
   workouts: readonly TimeInterval[];
   mindfulSessions: readonly TimeInterval[];

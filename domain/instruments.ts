@@ -13,14 +13,14 @@ export const RANGE_LABELS = [
 
 export type InstrumentId = (typeof INSTRUMENT_IDS)[number];
 
-export interface ScoreRange {
+interface ScoreRange {
   label: (typeof RANGE_LABELS)[number];
   min: number;
   /** Absent for a range of fractional scores that ends just below the next `min`. */
   max?: number;
 }
 
-export interface Instrument {
+interface Instrument {
   name: string;
   /** The question that precedes every item. */
   stem?: string;

@@ -13,7 +13,7 @@ import {
   type LibraryType,
 } from './library';
 
-export interface LibraryIndexEntry {
+interface LibraryIndexEntry {
   item: LibraryItem;
   /** Normalised title, byline and topic labels. */
   headingText: string;
@@ -22,7 +22,7 @@ export interface LibraryIndexEntry {
 }
 
 /** An undefined field matches every item. */
-export interface LibraryFilter {
+interface LibraryFilter {
   type?: LibraryType;
   topic?: LibraryTopic;
   itemIds?: readonly string[];

@@ -47,7 +47,7 @@ const TOPIC_BY_FEELING: Record<BuiltInFeeling, LibraryTopic> = {
 
 type DatedFeelings = Pick<MoodEntry, 'localDate' | 'feelings'>;
 
-export interface LibrarySuggestion {
+interface LibrarySuggestion {
   item: LibraryItem;
   /** The feeling that selected the topic. Undefined if no recent entry has a built-in feeling. */
   feeling?: BuiltInFeeling;

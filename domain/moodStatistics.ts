@@ -6,7 +6,7 @@ import type { LocalDate } from '~/utils/dates';
 
 import { roundMoodScore, type MoodEntry, type MoodScore } from './mood';
 
-export interface FeelingCount {
+interface FeelingCount {
   feeling: string;
   count: number;
 }

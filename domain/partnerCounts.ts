@@ -17,7 +17,7 @@ import {
 } from './partnerSharing';
 import type { Partnership } from './partnerships';
 
-export interface CompletionChange extends HabitDate {
+interface CompletionChange extends HabitDate {
   isCompleted: boolean;
 }
 

@@ -27,7 +27,7 @@ export const sharingSchema = z.object({
 
 export type Sharing = z.infer<typeof sharingSchema>;
 export type HabitDate = z.infer<typeof habitDateSchema>;
-export type HabitLink = z.infer<typeof habitLinkSchema>;
+type HabitLink = z.infer<typeof habitLinkSchema>;
 export type QueuedCount = z.infer<typeof queuedCountSchema>;
 
 export const DEFAULT_SHARING: Sharing = {

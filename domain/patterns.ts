@@ -13,14 +13,14 @@ import { compareGroupWithRest, type Comparison, type Observation } from './patte
 /** The dates can be in any order. */
 export type DailyValues = ReadonlyMap<LocalDate, number>;
 
-export interface PatternMoodEntry {
+interface PatternMoodEntry {
   localDate: LocalDate;
   /** 0 to 23, in the time zone in which the entry was made. */
   localHour: number;
   score: number;
 }
 
-export interface PatternHabit {
+interface PatternHabit {
   id: string;
   /** Only these dates are compared. Leave out today while the habit can still be completed. */
   dueDates: readonly LocalDate[];
@@ -36,7 +36,7 @@ export interface PatternInput {
 }
 
 /** `group` has the days with a total of at least `threshold`, which is absent if there are none. */
-export type MedianSplitComparison = Comparison & { threshold?: number };
+type MedianSplitComparison = Comparison & { threshold?: number };
 
 export interface Patterns {
   /** Weekday 0 is Sunday. */

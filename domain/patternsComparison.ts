@@ -2,7 +2,7 @@ import { meanBy } from 'es-toolkit/math/meanBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 export const MIN_DAYS_PER_SIDE = 10;
-export const MIN_STANDARD_ERRORS = 3.5;
+const MIN_STANDARD_ERRORS = 3.5;
 
 // Scores are integers, so identical scores still hide the variance of rounding, 1/12. Without this
 // minimum, any difference between two constant samples would be infinitely many standard errors.

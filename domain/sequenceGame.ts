@@ -2,7 +2,7 @@ import { randomInt } from 'es-toolkit/math/randomInt';
 
 export const SEQUENCE_TILE_COUNT = 4;
 
-export interface SequenceGame {
+interface SequenceGame {
   /** The tile indexes to repeat. Level N has N + 1 of them. */
   sequence: number[];
   /** How many of them the player has repeated. */

@@ -11,7 +11,7 @@ interface Streaks {
 }
 
 /** The dates before today. A log for today does not change it, so callers can cache it. */
-export interface HabitHistory extends Streaks {
+interface HabitHistory extends Streaks {
   statuses: HabitDayStatus[];
 }
 

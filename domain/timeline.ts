@@ -6,7 +6,7 @@ import { listSlotBlocks, type RoutineBlock } from './planner';
 
 export type TimelineItem = { kind: 'block'; block: RoutineBlock } | { kind: 'habit'; habit: Habit };
 
-export interface TimelineSection {
+interface TimelineSection {
   slot: RoutineSlot;
   items: TimelineItem[];
 }

@@ -10,7 +10,7 @@ import { useSignInMethods } from './useSignInMethods';
 
 export type CodeMethod = 'emailCode' | 'phoneCode';
 /** A method that opens a screen of the system or of an identity provider. */
-export type ExternalMethod = 'google' | 'apple' | 'passkey';
+type ExternalMethod = 'google' | 'apple' | 'passkey';
 export type SignInFlow = ReturnType<typeof useSignIn>;
 
 /** The requests of the sign-in screen. One runs at a time, and a cancelled one never signs in. */

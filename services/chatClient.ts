@@ -16,7 +16,7 @@ import { runWithTimeout } from './requestTimeout';
 const IDLE_TIMEOUT_MS = 35_000;
 const XHR_STATE_DONE = 4;
 
-export interface StreamOptions {
+interface StreamOptions {
   signal: AbortSignal;
   onDelta(text: string): void;
 }

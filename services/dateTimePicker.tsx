@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import { getHourCycle } from '~/utils/deviceLocale';
 
-export interface PickerOptions {
+interface PickerOptions {
   mode: 'date' | 'time';
   value: Date;
   maximumDate?: Date;

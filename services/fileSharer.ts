@@ -15,7 +15,7 @@ const CACHE_DIRECTORY_NAMES = [
   'Print',
 ];
 
-export interface OutputFile {
+interface OutputFile {
   appendText(text: string): Promise<void>;
   /** Resolves when the share sheet closes. Neither platform reports whether the file was sent. */
   share(): Promise<void>;

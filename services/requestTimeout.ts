@@ -1,6 +1,6 @@
 import { RequestError } from '~/domain/requestErrors';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 /**
  * Runs `request`. After REQUEST_TIMEOUT_MS, or when `callerSignal` aborts, it aborts the signal

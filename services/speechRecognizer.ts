@@ -15,7 +15,7 @@ const NORMAL_END_CODES: readonly ExpoSpeechRecognitionErrorCode[] = [
   'speech-timeout',
 ];
 
-export interface RecognitionListener {
+interface RecognitionListener {
   /** Receives everything recognised since the start. */
   onTranscript(transcript: string): void;
   onEnd(outcome: 'finished' | 'failed'): void;

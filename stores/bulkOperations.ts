@@ -19,7 +19,7 @@ export interface CollectionRecords {
 /** Serialises export, restore, import and delete-all, so that no batch follows a deletion. */
 export const enqueueBulkOperation = createTaskQueue();
 
-export function countRecords(groups: readonly CollectionRecords[]): number {
+function countRecords(groups: readonly CollectionRecords[]): number {
   return sumBy(groups, ({ records }) => records.length);
 }
 

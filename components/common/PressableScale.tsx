@@ -9,7 +9,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(
   (props: ComponentProps<typeof Pressable>) => <Pressable {...props} />,
 );
 
-export interface PressableScaleProps extends Omit<
+interface PressableScaleProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {

@@ -31,7 +31,7 @@ const NOTES: Record<MoodScore, string[]> = {
   5: ['Long lunch with everyone. Laughed a lot.', 'Ran the whole way without stopping.'],
 };
 
-export function createSampleMoodEntries(context: SampleContext): MoodEntry[] {
+function createSampleMoodEntries(context: SampleContext): MoodEntry[] {
   const { dates, now, isDense, getRandom, pickItem, createId } = context;
 
   return dates.flatMap((date, dateIndex) => {

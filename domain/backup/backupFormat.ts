@@ -24,7 +24,7 @@ export const backupSchema = backupHeaderSchema.extend({
 });
 
 export type Backup = z.infer<typeof backupSchema>;
-export type BackupErrorCode = 'damaged' | 'newerVersion' | 'tooLarge' | 'unrecognizedFormat';
+type BackupErrorCode = 'damaged' | 'newerVersion' | 'tooLarge' | 'unrecognizedFormat';
 
 /** A failure of the whole file. The UI translates `code`; `message` is for developers. */
 export class BackupError extends Error {

@@ -6,7 +6,7 @@ const PHOTO_START = /"jpegBase64"\s*:\s*"/;
 /** Characters held back at the end of a chunk, where a match of PHOTO_START may be incomplete. */
 const OVERLAP_LENGTH = 256;
 
-export interface BackupVisitor {
+interface BackupVisitor {
   /** Receives consecutive parts of the document, with every `jpegBase64` value left empty. */
   onRecordText?(text: string): void;
   /** Receives each `jpegBase64` value as the file spells it, without its quotes. */

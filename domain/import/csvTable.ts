@@ -12,7 +12,7 @@ export interface CsvRow {
   extraCells: string[];
 }
 
-export interface CsvLayout {
+interface CsvLayout {
   delimiter: string;
   columns: string[];
   firstDataRowIndex: number;

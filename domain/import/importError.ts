@@ -3,7 +3,7 @@ import type { DateCandidate } from './dateSpellings';
 /** Applies to the picked file and, for an archive, to the sum of its unpacked files. */
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
-export type ImportErrorCode =
+type ImportErrorCode =
   | 'ambiguousDateOrder'
   | 'emptyFile'
   | 'invalidArchive'

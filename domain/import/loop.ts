@@ -7,12 +7,12 @@ import { parseCheckmarks, type DailyTarget } from './loopCheckmarks';
 import type { SkippedRow } from './skippedRow';
 
 /** `repetitionCount` completions in every `intervalDays` days. */
-export interface HabitFrequency {
+interface HabitFrequency {
   repetitionCount: number;
   intervalDays: number;
 }
 
-export interface ImportedHabitLog {
+interface ImportedHabitLog {
   /** yyyy-MM-dd. A habit has at most one log for a date. */
   date: string;
   done: true;

@@ -7,7 +7,7 @@ export interface ArchiveFile {
   text: string;
 }
 
-export interface LoopArchive {
+interface LoopArchive {
   habitsFile: ArchiveFile;
   checkmarkFilesByPosition: ReadonlyMap<number, ArchiveFile>;
 }

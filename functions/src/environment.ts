@@ -39,7 +39,7 @@ const SCHEMAS = {
 };
 
 type GroupName = keyof typeof SCHEMAS;
-export type Environment<Name extends GroupName> = z.infer<(typeof SCHEMAS)[Name]>;
+type Environment<Name extends GroupName> = z.infer<(typeof SCHEMAS)[Name]>;
 
 export function isConfigured(groupName: GroupName): boolean {
   return SCHEMAS[groupName].safeParse(process.env).success;

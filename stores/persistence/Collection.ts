@@ -13,7 +13,7 @@ export interface CollectionDefinition<Item extends StoredRecord> extends TableDe
   portability: 'restorable' | 'exportOnly' | 'deviceOnly';
 }
 
-export interface CollectionState<Item> {
+interface CollectionState<Item> {
   /** An unchanged partition keeps its array identity, so derived values can be cached by it. */
   partitions: ReadonlyMap<string, readonly Item[]>;
   /** True once a read of every partition was attempted. */

@@ -12,7 +12,7 @@ export const MAX_CONTEXT_LENGTH = 2000;
 
 const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
-export const chatTurnSchema = z.strictObject({
+const chatTurnSchema = z.strictObject({
   role: z.enum(['user', 'assistant']),
   text: messageTextSchema,
 });

@@ -9,7 +9,7 @@ export const INVITE_VALIDITY_DAYS = 7;
 export const MAX_PENDING_INVITES = 10;
 
 /** Removes whitespace and dashes, including typographic ones, and converts to upper case. */
-export function normalizeInviteCode(text: string): string {
+function normalizeInviteCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015\u2212-]/g, '').toUpperCase();
 }
 

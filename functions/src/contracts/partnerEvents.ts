@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { documentIdSchema, instantSchema, localDateSchema } from './primitives.ts';
 
 export const CHECK_IN_TEMPLATE_IDS = ['checkingIn', 'goingWell', 'needEncouragement'] as const;
-export type CheckInTemplateId = (typeof CHECK_IN_TEMPLATE_IDS)[number];
 
 export const CELEBRATION_TEMPLATE_IDS = [
   'proudOfYou',
@@ -12,7 +11,6 @@ export const CELEBRATION_TEMPLATE_IDS = [
   'thinkingOfYou',
   'thankYou',
 ] as const;
-export type CelebrationTemplateId = (typeof CELEBRATION_TEMPLATE_IDS)[number];
 
 export const COUNT_TEMPLATE_ID = 'habitsCompleted';
 export const MAX_DAILY_COUNT = 99;

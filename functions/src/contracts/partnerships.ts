@@ -18,7 +18,6 @@ const memberSchema = z.object({
   displayName: z.string(),
   checkInStreak: checkInStreakSchema.nullable(),
 });
-export type PartnershipMember = z.infer<typeof memberSchema>;
 
 /** `partnerships/{partnershipId}`. `members` and `dailyCounts` are keyed by uid. */
 export const partnershipDocumentSchema = z.object({

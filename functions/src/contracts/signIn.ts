@@ -19,7 +19,6 @@ export const serverConfigurationSchema = z.object({
   /** Null when the server has no AI provider. */
   aiProviderName: z.string().nullable(),
 });
-export type ServerConfiguration = z.infer<typeof serverConfigurationSchema>;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 

@@ -29,7 +29,7 @@ export const aiConsentSchema = z.object({
 export type AiConsentDocument = z.infer<typeof aiConsentSchema>;
 
 /** `users/{uid}`. firestore.rules validates the same fields for client writes. */
-export const userDocumentSchema = z.object({
+const userDocumentSchema = z.object({
   displayName: z.string().optional(),
   aiConsent: aiConsentSchema.optional(),
 });

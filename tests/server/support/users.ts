@@ -9,7 +9,7 @@ import {
 } from '~/dev/backend/emulatorClient';
 import { FAKE_AI_PROVIDER_NAME } from '~/dev/backend/fakes/aiServer';
 
-export type TestUser = Session & Login;
+type TestUser = Session & Login;
 
 export function createUniqueEmail() {
   return `user-${randomUUID()}@example.com`;
