@@ -1,6 +1,6 @@
 import { lines } from '~/locales/en/affirmations.json';
 
-import { AFFIRMATION_THEMES, orderForDate } from './affirmations';
+import { AFFIRMATION_THEMES, interleaveGroupsForDate } from './affirmations';
 
 const GROUPS = [['a1', 'a2'], ['b1']];
 
@@ -9,9 +9,9 @@ it('bundles 48 distinct lines', () => {
 });
 
 it('alternates between groups', () => {
-  expect(orderForDate(GROUPS, '2000-01-01')).toEqual(['a1', 'b1', 'a2']);
+  expect(interleaveGroupsForDate(GROUPS, '2000-01-01')).toEqual(['a1', 'b1', 'a2']);
 });
 
 it('starts one item later on the next date', () => {
-  expect(orderForDate(GROUPS, '2000-01-02')).toEqual(['b1', 'a2', 'a1']);
+  expect(interleaveGroupsForDate(GROUPS, '2000-01-02')).toEqual(['b1', 'a2', 'a1']);
 });

@@ -30,7 +30,7 @@ export interface Affirmation {
 export type AffirmationFilter = Affirmation['theme'] | 'all' | 'favorites';
 
 /** Alternates between `groups`, and starts one item later on each date. */
-export function orderForDate<Item>(groups: readonly Item[][], date: LocalDate): Item[] {
+export function interleaveGroupsForDate<Item>(groups: readonly Item[][], date: LocalDate): Item[] {
   const rowCount = Math.max(...groups.map((group) => group.length));
   const items = Array.from({ length: rowCount }, (_, index) =>
     groups.flatMap((group) => group.slice(index, index + 1)),

@@ -1,5 +1,6 @@
 import { MAX_CONTEXT_LENGTH } from '~/functions/src/contracts/chat';
-import { addLocalDays, type LocalDate } from '~/utils/dates';
+import { getRangeStartDate, type LocalDate } from '~/utils/dates';
+import { collapseWhitespace, appendEllipsis } from '~/utils/text';
 
 import type { ContextCategory } from './aiConsent';
 import { CONTEXT_SECTIONS, type ContextRecords } from './aiContextSummaries';
@@ -8,7 +9,6 @@ export const CONTEXT_DAY_COUNT = 30;
 
 const MAX_LINE_LENGTH = 280;
 const SECTION_SEPARATOR = '\n\n';
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 interface AiContext {
   /** Empty if no enabled category has a recent record. */
@@ -19,16 +19,16 @@ interface AiContext {
 
 function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
+  return appendEllipsis(text.slice(0, maxLength - 1));
 }
 
 function formatSection(title: string, lines: readonly string[]): string {
-  const items = lines.map((line) => truncateText(line.replace(/\s+/g, ' '), MAX_LINE_LENGTH));
+  const items = lines.map((line) => truncateText(collapseWhitespace(line), MAX_LINE_LENGTH));
   return [title, ...items].join('\n- ');
 }
 
 /** Returns the highest limit at which `lengths`, each cut to it, sum to at most `totalLength`. */
-function calculateFairLimit(lengths: readonly number[], totalLength: number): number {
+function calculateSectionLimit(lengths: readonly number[], totalLength: number): number {
   const ascendingLengths = [...lengths].sort((first, second) => first - second);
   let remainingLength = totalLength;
   for (const [index, length] of ascendingLengths.entries()) {
@@ -48,7 +48,7 @@ export function buildAiContext(
   enabledCategories: readonly ContextCategory[],
   today: LocalDate,
 ): AiContext {
-  const startDate = addLocalDays(today, 1 - CONTEXT_DAY_COUNT);
+  const startDate = getRangeStartDate(today, CONTEXT_DAY_COUNT);
   const sections = enabledCategories.flatMap((category) => {
     const { title, summarize } = CONTEXT_SECTIONS[category];
     const lines = summarize(records, (date) => date >= startDate && date <= today);
@@ -57,7 +57,7 @@ export function buildAiContext(
   if (sections.length === 0) return { text: '', categories: [] };
 
   const heading = `Last ${CONTEXT_DAY_COUNT} days, to ${today}`;
-  const sectionLimit = calculateFairLimit(
+  const sectionLimit = calculateSectionLimit(
     sections.map(({ text }) => text.length),
     MAX_CONTEXT_LENGTH - heading.length - sections.length * SECTION_SEPARATOR.length,
   );

@@ -6,7 +6,7 @@ import { compareStrings } from '~/utils/arrays';
 import { toLocalDate, type LocalDate } from '~/utils/dates';
 
 import type { ContextCategory } from './aiConsent';
-import { roundScore, type AssessmentResult } from './assessments';
+import { roundAssessmentScore, type AssessmentResult } from './assessments';
 import type { FocusSession } from './focusSessions';
 import { calculateGoalProgress } from './goalProgress';
 import type { Goal } from './goals';
@@ -84,7 +84,7 @@ const summarizeAssessments: Summarizer = ({ assessmentResults }, isRecent) =>
     .reverse()
     .map(
       ({ localDate, instrument, total, rangeLabel }) =>
-        `${localDate}: ${instrument} total ${roundScore(total)} (${rangeLabel})`,
+        `${localDate}: ${instrument} total ${roundAssessmentScore(total)} (${rangeLabel})`,
     );
 
 const summarizeGoals: Summarizer = ({ goals }, isRecent) =>

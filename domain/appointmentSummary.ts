@@ -2,7 +2,7 @@ import { mean } from 'es-toolkit/math/mean';
 import { sum } from 'es-toolkit/math/sum';
 import { z } from 'zod';
 
-import { addLocalDays, listDatesEndingOn, type LocalDate } from '~/utils/dates';
+import { getRangeStartDate, listDatesEndingOn, type LocalDate } from '~/utils/dates';
 
 import { findPreviousResult, type AssessmentResult } from './assessments';
 import { listHabitOutcomes } from './habitOutcomes';
@@ -68,7 +68,7 @@ export function aggregateHealthMetric(summaries: readonly HealthSummary[], metri
 
 /** Selects and aggregates the records of the `dayCount` dates that end with `today`. */
 export function collectSummaryData(records: SummaryRecords, dayCount: number, today: LocalDate) {
-  const startDate = addLocalDays(today, 1 - dayCount);
+  const startDate = getRangeStartDate(today, dayCount);
   const isInRange = (date: LocalDate) => date >= startDate && date <= today;
   const moodEntries = sliceByDateRange(records.moodEntries, startDate, today);
   const results = sliceByDateRange(records.assessmentResults, startDate, today).reverse();

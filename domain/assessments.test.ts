@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 
 import { createAssessmentResult } from '~/tests/support/reflectionFactories';
 
-import { chooseAdvice, findPreviousResult, scoreAssessment } from './assessments';
+import { selectAdvice, findPreviousResult, scoreAssessment } from './assessments';
 import { INSTRUMENTS } from './instruments';
 
 function createAnswers(instrument, total) {
@@ -80,7 +80,7 @@ it('has no PHQ-9 item after the self-harm item', () => {
   ]);
 });
 
-describe('chooseAdvice', () => {
+describe('selectAdvice', () => {
   it.each([
     ['lower', 'GAD7', [3, 3, 3, 0, 0, 0, 0]],
     ['followUp', 'GAD7', [3, 3, 3, 1, 0, 0, 0]],
@@ -88,7 +88,7 @@ describe('chooseAdvice', () => {
     ['lower', 'CBI', [50, 50, 50, 50, 50, 25]],
     ['exhausted', 'CBI', [50, 50, 50, 50, 50, 50]],
   ])('returns %s for the %s answers %j', (expectedAdvice, instrument, answers) => {
-    expect(chooseAdvice(createAssessmentResult({ instrument, answers }))).toBe(expectedAdvice);
+    expect(selectAdvice(createAssessmentResult({ instrument, answers }))).toBe(expectedAdvice);
   });
 });
 

@@ -13,7 +13,7 @@ export const assessmentResultSchema = recordSchema.extend({
   instrument: z.enum(INSTRUMENT_IDS),
   /** The `value` of the chosen option of each item. */
   answers: z.array(z.int()),
-  /** Unrounded. Display it through `roundScore`. */
+  /** Unrounded. Display it through `roundAssessmentScore`. */
   total: z.number().nonnegative(),
   rangeLabel: z.enum(RANGE_LABELS),
   selfHarmFlag: z.boolean(),
@@ -74,7 +74,7 @@ export function buildAssessmentResult(
 }
 
 /** Selects the advice that follows a result. A self-harm answer outranks any total. */
-export function chooseAdvice({
+export function selectAdvice({
   instrument,
   total,
   rangeLabel,
@@ -86,7 +86,7 @@ export function chooseAdvice({
 }
 
 /** Rounds a total, or a difference of totals, for display. */
-export function roundScore(score: number): number {
+export function roundAssessmentScore(score: number): number {
   return round(score, 1);
 }
 

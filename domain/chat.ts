@@ -35,13 +35,13 @@ export const chatMessageSchema = recordSchema.extend({
 export type ChatThread = z.infer<typeof chatThreadSchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
-export function getDraftId(threadId: string): string {
+export function getChatDraftId(threadId: string): string {
   return `draft/${threadId}`;
 }
 
 /** A draft has its own partition, so an autosave does not rewrite a block of messages. */
 export function getMessagePartitionKey({ threadId, index, status }: ChatMessage): string {
-  if (status === 'draft') return getDraftId(threadId);
+  if (status === 'draft') return getChatDraftId(threadId);
   const blockIndex = Math.floor(index / MESSAGES_PER_BLOCK);
   return `${threadId}/${String(blockIndex).padStart(5, '0')}`;
 }

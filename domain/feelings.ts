@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
+import { collapseWhitespace } from '~/utils/text';
+
 import type { MoodScore } from './mood';
 
 export const MAX_FEELING_LENGTH = 30;
@@ -37,5 +39,5 @@ export function listSuggestedFeelings(score: MoodScore, selectedFeelings: string
 
 /** Normalises a typed label, so that "Calm " and "calm" are one feeling. */
 export function normalizeFeeling(label: string): string {
-  return label.trim().replace(/\s+/g, ' ').toLowerCase();
+  return collapseWhitespace(label).toLowerCase();
 }

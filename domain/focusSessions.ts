@@ -1,14 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 
+import { getWeekStartDate } from '~/functions/src/contracts/localDates';
 import { compareStrings } from '~/utils/arrays';
-import {
-  addLocalDays,
-  DAYS_PER_WEEK,
-  getWeekday,
-  MS_PER_MINUTE,
-  type LocalDate,
-} from '~/utils/dates';
+import { MS_PER_MINUTE, type LocalDate } from '~/utils/dates';
 
 import {
   instantSchema,
@@ -68,6 +63,5 @@ export function sumWeekFocusMinutes(
   today: LocalDate,
   firstWeekday: number,
 ): number {
-  const elapsedDayCount = (getWeekday(today) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return sumFocusMinutes(sessions, addLocalDays(today, -elapsedDayCount), today);
+  return sumFocusMinutes(sessions, getWeekStartDate(today, firstWeekday), today);
 }

@@ -89,3 +89,8 @@ export function listPastDays(
   const dates = listDatesEndingOn(today, statuses.length + 1);
   return statuses.map((status, index) => ({ date: dates[index] as LocalDate, status }));
 }
+
+/** True for the statuses that enter a streak or a completion rate. */
+export function isCountedStatus(status: HabitDayStatus): boolean {
+  return status === 'done' || status === 'missed' || status === 'lapsed';
+}

@@ -2,10 +2,8 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { LocalDate } from '~/utils/dates';
 
-import { getTodayStatus, listPastDays, type HabitDayStatus } from './habitDays';
+import { getTodayStatus, isCountedStatus, listPastDays } from './habitDays';
 import { sortHabits, type Habit, type HabitLog } from './habits';
-
-const DUE_STATUSES: HabitDayStatus[] = ['done', 'missed', 'lapsed'];
 
 interface HabitOutcome {
   habit: Habit;
@@ -33,7 +31,7 @@ export function listHabitOutcomes(
     const dueDays = [
       ...listPastDays({ ...habit, localDate }, recentLogs, today),
       { date: today, status: getTodayStatus(habit, todayLog, today) },
-    ].filter(({ status }) => DUE_STATUSES.includes(status));
+    ].filter(({ status }) => isCountedStatus(status));
 
     return {
       habit,

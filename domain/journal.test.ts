@@ -1,7 +1,7 @@
 import { createJournalEntry } from '~/tests/support/reflectionFactories';
 
 import {
-  isBlankDraft,
+  isBlankJournalDraft,
   journalEntrySchema,
   listJournalTags,
   parseTags,
@@ -20,7 +20,7 @@ it.each([
   [{ bodyHtml: '<p></p><p> a</p>' }, false],
   [{ bodyHtml: '', title: 'a' }, false],
 ])('reports whether %j is blank', (fields, expected) => {
-  expect(isBlankDraft(createJournalEntry(fields))).toBe(expected);
+  expect(isBlankJournalDraft(createJournalEntry(fields))).toBe(expected);
 });
 
 it('splits typed tags at commas and hash signs', () => {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { compareStrings } from '~/utils/arrays';
+import { compareStrings, countByFrequency } from '~/utils/arrays';
 import { toLocalDate } from '~/utils/dates';
+import { collapseWhitespace } from '~/utils/text';
 
 import { sanitizeHtml } from './htmlSanitizer';
 import { containsText } from './journalHtml';
@@ -30,7 +31,7 @@ export function createJournalDraft(id: string, now: Date): JournalDraft {
 }
 
 /** True if `draft` has neither a title nor text. */
-export function isBlankDraft(draft: JournalDraft): boolean {
+export function isBlankJournalDraft(draft: JournalDraft): boolean {
   return !draft.title?.trim() && !containsText(draft.bodyHtml);
 }
 
@@ -38,22 +39,13 @@ export function isBlankDraft(draft: JournalDraft): boolean {
 export function parseTags(input: string): string[] {
   return input
     .split(/[,#]/)
-    .map((tag) => tag.trim().replace(/\s+/g, ' ').toLowerCase())
+    .map((tag) => collapseWhitespace(tag).toLowerCase())
     .filter(Boolean);
 }
 
 /** Returns the tags of `entries`, the most used first. */
 export function listJournalTags(entries: readonly JournalEntry[]): string[] {
-  const counts = new Map<string, number>();
-  for (const { tags } of entries) {
-    for (const tag of tags) counts.set(tag, (counts.get(tag) ?? 0) + 1);
-  }
-  return [...counts]
-    .sort(
-      ([firstTag, firstCount], [secondTag, secondCount]) =>
-        secondCount - firstCount || compareStrings(firstTag, secondTag),
-    )
-    .map(([tag]) => tag);
+  return countByFrequency(entries.flatMap(({ tags }) => tags)).map(([tag]) => tag);
 }
 
 /** Returns a copy of `entries` with the newest first. */

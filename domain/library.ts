@@ -106,7 +106,7 @@ export const libraryBookmarkSchema = recordSchema;
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
 export type LibraryAction = z.infer<typeof actionSchema>;
 export type Book = z.infer<typeof bookSchema>;
-export type Talk = z.infer<typeof talkSchema>;
+export type RecordedTalk = z.infer<typeof talkSchema>;
 export type OriginalVideo = z.infer<typeof originalVideoSchema>;
 export type LibraryNote = z.infer<typeof libraryNoteSchema>;
 
@@ -114,7 +114,7 @@ export function isOriginalVideo(item: LibraryItem): item is OriginalVideo {
   return 'captions' in item;
 }
 
-export function isTalk(item: LibraryItem): item is Talk {
+export function isTalk(item: LibraryItem): item is RecordedTalk {
   return 'event' in item;
 }
 
@@ -133,6 +133,6 @@ export function listSummaryParagraphs(item: LibraryItem): string[] {
   ];
 }
 
-export function getDurationSeconds(video: Talk | OriginalVideo): number {
+export function getDurationSeconds(video: RecordedTalk | OriginalVideo): number {
   return isTalk(video) ? video.durationSeconds : sumBy(video.captions, ({ seconds }) => seconds);
 }

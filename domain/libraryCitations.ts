@@ -1,13 +1,13 @@
 import { compact } from 'es-toolkit/array/compact';
 
-import { isTalk, type Book, type LibraryItem, type Talk } from './library';
+import { isTalk, type Book, type LibraryItem, type RecordedTalk } from './library';
 
 export type Citation =
   | { kind: 'book'; title: string; details: string }
   | { kind: 'talk'; title: string; details: string; url: string }
   | { kind: 'fact'; takeawayNumbers: number[]; url: string };
 
-function formatAuthorship(work: Book | Talk): string {
+function formatAuthorship(work: Book | RecordedTalk): string {
   return `${work.creators.join(', ')} (${work.year})`;
 }
 
@@ -23,7 +23,7 @@ function citeBook(book: Book): Citation {
   };
 }
 
-function citeTalk(talk: Talk): Citation {
+function citeTalk(talk: RecordedTalk): Citation {
   const details = `${formatAuthorship(talk)}. ${talk.event}`;
   return { kind: 'talk', title: talk.title, details, url: talk.url };
 }

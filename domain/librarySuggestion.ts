@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit/array/countBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
 
-import { addLocalDays, countDaysBetween, type LocalDate } from '~/utils/dates';
+import { countDaysBetween, getRangeStartDate, type LocalDate } from '~/utils/dates';
 
 import { isBuiltInFeeling, type BuiltInFeeling } from './feelings';
 import type { LibraryItem, LibraryTopic } from './library';
@@ -72,7 +72,7 @@ export function suggestLibraryItem(
   moodEntries: readonly DatedFeelings[],
   today: LocalDate,
 ): LibrarySuggestion | undefined {
-  const startDate = addLocalDays(today, 1 - RECENT_DAY_COUNT);
+  const startDate = getRangeStartDate(today, RECENT_DAY_COUNT);
   const feeling = findDominantFeeling(sliceByDateRange(moodEntries, startDate, today));
   const topic = feeling ? TOPIC_BY_FEELING[feeling] : DEFAULT_TOPIC;
   const candidates = items.filter((item) => item.topics[0] === topic && !item.contentNote);

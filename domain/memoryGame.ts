@@ -20,9 +20,9 @@ export function createMemoryGame<Face>(
   level: MemoryLevel,
   faces: readonly Face[],
 ): MemoryGame<Face> {
-  const chosenFaces = shuffle(faces).slice(0, PAIR_COUNTS[level]);
+  const selectedFaces = shuffle(faces).slice(0, PAIR_COUNTS[level]);
   return {
-    cards: shuffle([...chosenFaces, ...chosenFaces]),
+    cards: shuffle([...selectedFaces, ...selectedFaces]),
     matchedFaces: [],
     revealedIndexes: [],
     turnCount: 0,

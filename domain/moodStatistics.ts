@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { meanBy } from 'es-toolkit/math/meanBy';
 
-import { compareStrings } from '~/utils/arrays';
+import { countByFrequency } from '~/utils/arrays';
 import type { LocalDate } from '~/utils/dates';
 
 import { roundMoodScore, type MoodEntry, type MoodScore } from './mood';
@@ -29,11 +29,6 @@ export function calculateDailyMeans(entries: readonly MoodEntry[]): Map<LocalDat
 
 /** Returns every feeling in `entries`, the most frequent first. */
 export function countFeelings(entries: readonly MoodEntry[]): FeelingCount[] {
-  const counts = new Map<string, number>();
-  for (const { feelings } of entries) {
-    for (const feeling of feelings) counts.set(feeling, (counts.get(feeling) ?? 0) + 1);
-  }
-  return Array.from(counts, ([feeling, count]) => ({ feeling, count })).sort(
-    (first, second) => second.count - first.count || compareStrings(first.feeling, second.feeling),
-  );
+  const counts = countByFrequency(entries.flatMap(({ feelings }) => feelings));
+  return counts.map(([feeling, count]) => ({ feeling, count }));
 }

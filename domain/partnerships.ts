@@ -73,7 +73,7 @@ export function getOwnDisplayName([partnership]: readonly Partnership[]): string
 }
 
 /** Returns the latest `itemCount` events of all `partnerships`, newest first. */
-export function listRecentItems(
+export function listRecentFeedItems(
   partnerships: readonly Partnership[],
   itemCount: number,
 ): FeedItem[] {

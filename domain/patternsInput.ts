@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate } from '~/utils/dates';
+import { getRangeStartDate, type LocalDate } from '~/utils/dates';
 
 import { listHabitOutcomes } from './habitOutcomes';
 import type { Habit, HabitLog } from './habits';
@@ -36,7 +36,7 @@ export function buildPatternInput(
   today: LocalDate,
 ): PatternInput {
   const firstDate = moodEntries[0]?.localDate ?? today;
-  const startDate = range === 'year' ? addLocalDays(today, 1 - DAYS_PER_YEAR) : firstDate;
+  const startDate = range === 'year' ? getRangeStartDate(today, DAYS_PER_YEAR) : firstDate;
   const entries = sliceByDateRange(moodEntries, startDate, today);
   const summaries = healthSummaries.filter(({ date }) => date >= startDate && date < today);
   const currentHabits = habits.filter(({ isArchived }) => !isArchived);
@@ -45,7 +45,7 @@ export function buildPatternInput(
     dailyScores: calculateDailyMeans(entries),
     moodEntries: entries.map((entry) => ({
       localDate: entry.localDate,
-      localHour: parseInt(getMoodLocalTime(entry), 10),
+      localHour: Number(getMoodLocalTime(entry).slice(0, 2)),
       score: entry.score,
     })),
     habits: listHabitOutcomes(currentHabits, habitLogs, startDate, today).map((outcome) => ({

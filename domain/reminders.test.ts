@@ -13,8 +13,8 @@ describe('deriveReminderSchedule', () => {
   const habit = createHabit({ reminderAt: '08:00' });
   const goal = createGoal({ reminderAt: '18:00' });
 
-  it('gives each daily reminder one trigger, the check-in first', () => {
-    const schedule = deriveSchedule({ checkInAt: '21:00', habits: [habit], goals: [goal] });
+  it('gives each daily reminder one trigger, the mood reminder first', () => {
+    const schedule = deriveSchedule({ moodReminderAt: '21:00', habits: [habit], goals: [goal] });
 
     expect(schedule.map(({ route }) => route)).toEqual([
       '/mood/check-in',

@@ -12,7 +12,7 @@ import { localTimeSchema, recordSchema } from './records';
 export const MAX_REMINDER_TRIGGER_COUNT = 62;
 
 export const reminderSettingsSchema = recordSchema.extend({
-  checkInAt: localTimeSchema.optional(),
+  moodReminderAt: localTimeSchema.optional(),
   /** Whether notification text includes the title of a habit or a goal. */
   areTitlesShown: z.boolean(),
 });
@@ -27,7 +27,7 @@ export interface ReminderState {
 }
 
 export interface Reminder {
-  kind: 'checkIn' | 'habit' | 'goal';
+  kind: 'mood' | 'habit' | 'goal';
   /** The screen that the reminder opens. It is unique among reminders. */
   route: string;
   title?: string;
@@ -41,10 +41,10 @@ export interface ReminderTrigger extends Omit<Reminder, 'days'> {
   weekday?: number;
 }
 
-/** Returns the reminders of the daily check-in, active habits and active goals, by time. */
+/** Returns the mood reminder and those of active habits and active goals, by time. */
 export function listReminders({ settings, habits, goals }: ReminderState): Reminder[] {
   const candidates = [
-    { kind: 'checkIn' as const, route: '/mood/check-in', time: settings.checkInAt },
+    { kind: 'mood' as const, route: '/mood/check-in', time: settings.moodReminderAt },
     ...habits.filter(isHabitActive).map(({ id, title, reminderAt, days }) => ({
       kind: 'habit' as const,
       route: `/habits/${encodeURIComponent(id)}`,
@@ -67,14 +67,14 @@ export function listReminders({ settings, habits, goals }: ReminderState): Remin
 }
 
 /**
- * Derives every trigger from `state`, in order of priority: the check-in, other daily triggers,
+ * Derives every trigger from `state`, in order of priority: the mood reminder, other daily ones,
  * then weekly triggers from the weekday of `today`. A limit therefore drops the most distant ones.
  */
 export function deriveReminderSchedule(state: ReminderState, today: LocalDate): ReminderTrigger[] {
   const todayWeekday = getWeekday(today);
 
   function getSortKey({ kind, weekday }: ReminderTrigger): number {
-    if (weekday === undefined) return kind === 'checkIn' ? -2 : -1;
+    if (weekday === undefined) return kind === 'mood' ? -2 : -1;
     return (weekday - todayWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   }
 

@@ -1,4 +1,4 @@
-import { findInvalidField, normalizeFields } from './safetyPlan';
+import { findInvalidField, normalizeSafetyPlanFields } from './safetyPlan';
 
 it.each(['', '555', '+1 (202) 555-0142', '\u202a202\u2011555\u20110142\u202c'])(
   'accepts the phone number %j',
@@ -19,7 +19,7 @@ it('rejects a phone number without a name', () => {
 });
 
 it('removes a bracketed zero after a country code', () => {
-  expect(normalizeFields({ text: 'Clinic', phoneNumber: '+44 (0)20 7946 0000' }).phoneNumber).toBe(
-    '+44 20 7946 0000',
-  );
+  expect(
+    normalizeSafetyPlanFields({ text: 'Clinic', phoneNumber: '+44 (0)20 7946 0000' }).phoneNumber,
+  ).toBe('+44 20 7946 0000');
 });

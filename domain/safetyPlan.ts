@@ -59,7 +59,7 @@ export function findInvalidField({
   return undefined;
 }
 
-export function normalizeFields({
+export function normalizeSafetyPlanFields({
   text,
   phoneNumber,
 }: SafetyPlanFields): Pick<SafetyPlanItem, 'text' | 'phoneNumber'> {

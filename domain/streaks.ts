@@ -1,6 +1,11 @@
 import type { LocalDate } from '~/utils/dates';
 
-import { getTodayStatus, listPastStatuses, type HabitDayStatus } from './habitDays';
+import {
+  getTodayStatus,
+  isCountedStatus,
+  listPastStatuses,
+  type HabitDayStatus,
+} from './habitDays';
 import type { Habit, HabitLog } from './habits';
 
 const RATE_DAY_COUNT = 30;
@@ -22,12 +27,8 @@ export interface HabitTotals extends Streaks {
   isStreakBroken: boolean;
 }
 
-function isCounted(status: HabitDayStatus): boolean {
-  return status === 'done' || status === 'missed' || status === 'lapsed';
-}
-
 function advanceStreaks(streaks: Streaks, status: HabitDayStatus): Streaks {
-  if (!isCounted(status)) return streaks;
+  if (!isCountedStatus(status)) return streaks;
   const streak = status === 'done' ? streaks.streak + 1 : 0;
   return { streak, bestStreak: Math.max(streak, streaks.bestStreak) };
 }
@@ -47,7 +48,9 @@ export function calculateHabitTotals(
   todayStatus: HabitDayStatus,
 ): HabitTotals {
   const { streak, bestStreak } = advanceStreaks(history, todayStatus);
-  const statuses = [...history.statuses.slice(1 - RATE_DAY_COUNT), todayStatus].filter(isCounted);
+  const statuses = [...history.statuses.slice(1 - RATE_DAY_COUNT), todayStatus].filter(
+    isCountedStatus,
+  );
   if (statuses.length === 0) return { streak, bestStreak, isStreakBroken: false };
 
   const doneCount = statuses.filter((status) => status === 'done').length;

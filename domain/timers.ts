@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MS_PER_MINUTE, toLocalDate } from '~/utils/dates';
+import { MS_PER_MINUTE, padTwoDigits, toLocalDate } from '~/utils/dates';
 
 import { instantSchema, localDateSchema, recordSchema, type Unsaved } from './records';
 import { INITIAL_STOPWATCH, resumeStopwatch, stopwatchSchema } from './stopwatch';
@@ -49,5 +49,5 @@ export function getTimerEndMs({ minutes, stopwatch }: ActiveTimer): number | und
 /** Returns `m:ss`, rounded up, so that `0:00` appears only at the end. */
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.ceil(remainingMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(seconds / 60)}:${padTwoDigits(seconds % 60)}`;
 }

@@ -2,13 +2,13 @@ import { convertToTitle } from './titles';
 
 describe('convertToTitle', () => {
   it('joins the lines of a short text', () => {
-    expect(convertToTitle(' Walk\nmore ')).toEqual({ title: 'Walk more', isShortened: false });
+    expect(convertToTitle(' Walk\nmore ')).toEqual({ title: 'Walk more', isTruncated: false });
   });
 
   it('shortens a long text after a whole word', () => {
     expect(convertToTitle(`${'a'.repeat(70)} whole unfinished`)).toEqual({
       title: `${'a'.repeat(70)} whole…`,
-      isShortened: true,
+      isTruncated: true,
     });
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AFFIRMATION_THEMES,
-  orderForDate,
+  interleaveGroupsForDate,
   type Affirmation,
   type AffirmationFilter,
 } from '~/domain/affirmations';
@@ -17,7 +17,7 @@ export function useAffirmations(filter: AffirmationFilter): Affirmation[] {
   const { t } = useTranslation();
   const today = useToday();
   const customRecords = useRecords(customAffirmationStore);
-  // Read once, so that a card stays in view after its heart is cleared and the tap can be undone.
+  // Read once, so that a card stays listed after its favourite is removed.
   const [favoriteIds] = useState(() => favoriteAffirmationStore.getRecords().map(({ id }) => id));
 
   const bundledGroups = AFFIRMATION_THEMES.map((theme) => {
@@ -26,7 +26,7 @@ export function useAffirmations(filter: AffirmationFilter): Affirmation[] {
   });
   const affirmations: Affirmation[] = [
     ...customRecords.map(({ id, text }) => ({ id, text, theme: 'custom' as const })),
-    ...orderForDate(bundledGroups, today),
+    ...interleaveGroupsForDate(bundledGroups, today),
   ];
 
   if (filter === 'all') return affirmations;

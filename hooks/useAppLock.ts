@@ -39,7 +39,7 @@ export function useAppLock() {
 
   function unlockApp() {
     // Android's passcode prompt is another activity, and its result can arrive before `active`.
-    backgroundStartMsRef.current &&= Date.now();
+    if (backgroundStartMsRef.current !== undefined) backgroundStartMsRef.current = Date.now();
     setNeedsAuthentication(false);
   }
 

@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import {
   getBreathingPosition,
@@ -15,6 +14,7 @@ import {
   resumeStopwatch,
 } from '~/domain/stopwatch';
 import { playImpactHaptic, playSuccessHaptic } from '~/utils/haptics';
+import { announceMessage } from '~/utils/toast';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useElapsedMs } from './useElapsedMs';
@@ -54,7 +54,7 @@ export function useBreathingSession(pattern: BreathingPattern, cycleCount: numbe
     if (status === 'finished') playSuccessHaptic();
     if (status !== 'running') return;
     playImpactHaptic();
-    AccessibilityInfo.announceForAccessibility(t(`breathing.phases.${phaseKind}`));
+    announceMessage(t(`breathing.phases.${phaseKind}`));
   }, [status, phaseKind, t]);
 
   return {

@@ -2,9 +2,14 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { getDraftId, type ChatMessage } from '~/domain/chat';
+import { getChatDraftId, type ChatMessage } from '~/domain/chat';
 import { activeReplyStore } from '~/stores/activeReplies';
-import { chatMessageStore, chatThreadStore, listThreadMessages, saveDraft } from '~/stores/chat';
+import {
+  chatMessageStore,
+  chatThreadStore,
+  listThreadMessages,
+  saveChatDraft,
+} from '~/stores/chat';
 
 import { useAutosave } from './useAutosave';
 import { useIsLoaded } from './useCollection';
@@ -31,10 +36,10 @@ export function usePendingMessageId(threadId: string): string | undefined {
 /** The composer's text, saved as the thread's draft. `defaultText` is saved only once edited. */
 export function useChatDraft(threadId: string, defaultText: string) {
   const [text, setText] = useState(
-    () => chatMessageStore.findRecord(getDraftId(threadId))?.text ?? defaultText,
+    () => chatMessageStore.findRecord(getChatDraftId(threadId))?.text ?? defaultText,
   );
   const { status, scheduleSave, flush } = useAutosave((draft: string) =>
-    saveDraft(threadId, draft),
+    saveChatDraft(threadId, draft),
   );
   const guard = useLeaveGuard(status === 'failed');
 

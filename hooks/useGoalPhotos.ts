@@ -10,7 +10,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 export interface GoalPhotos {
   names: readonly string[];
-  problem?: 'limit' | 'denied' | 'failed';
+  errorCode?: 'limit' | 'denied' | 'failed';
   isAdding: boolean;
   addPhotos(): Promise<void>;
   removePhoto(name: string): Promise<void>;
@@ -22,7 +22,7 @@ export interface GoalPhotos {
  */
 export function useGoalPhotos(names: readonly string[], updateGoal: GoalUpdater): GoalPhotos {
   const { photoPicker, photoStore } = useServices();
-  const [problem, setProblem] = useState<GoalPhotos['problem']>();
+  const [errorCode, setErrorCode] = useState<GoalPhotos['errorCode']>();
   const [changedNames] = useState(() => new Set<string>());
   const [enqueueTask] = useState(createTaskQueue);
 
@@ -33,13 +33,13 @@ export function useGoalPhotos(names: readonly string[], updateGoal: GoalUpdater)
   }, [changedNames, enqueueTask, photoStore]);
 
   async function importSelection() {
-    const freeCount = MAX_GOAL_PHOTO_COUNT - names.length;
-    if (freeCount === 0) return setProblem('limit');
-    const selection = await photoPicker.pickPhotos(freeCount);
-    if (selection.status === 'denied') return setProblem('denied');
+    const remainingPhotoCount = MAX_GOAL_PHOTO_COUNT - names.length;
+    if (remainingPhotoCount === 0) return setErrorCode('limit');
+    const selection = await photoPicker.pickPhotos(remainingPhotoCount);
+    if (selection.status === 'denied') return setErrorCode('denied');
 
-    setProblem(selection.uris.length > freeCount ? 'limit' : undefined);
-    for (const uri of selection.uris.slice(0, freeCount)) {
+    setErrorCode(selection.uris.length > remainingPhotoCount ? 'limit' : undefined);
+    for (const uri of selection.uris.slice(0, remainingPhotoCount)) {
       const name = await photoStore.importPhoto(uri);
       changedNames.add(name);
       await updateGoal((goal) => ({ attachments: [...goal.attachments, name] }));
@@ -51,12 +51,12 @@ export function useGoalPhotos(names: readonly string[], updateGoal: GoalUpdater)
     await updateGoal((goal) => ({
       attachments: goal.attachments.filter((other) => other !== name),
     }));
-    setProblem(undefined);
+    setErrorCode(undefined);
   }
 
   const addition = useAsyncAction(
     () => enqueueTask(importSelection),
-    () => setProblem('failed'),
+    () => setErrorCode('failed'),
   );
-  return { names, problem, isAdding: addition.isPending, addPhotos: addition.run, removePhoto };
+  return { names, errorCode, isAdding: addition.isPending, addPhotos: addition.run, removePhoto };
 }

@@ -10,7 +10,7 @@ import { habitLogStore } from '~/stores/habits';
 import { countDaysBetween, type LocalDate } from '~/utils/dates';
 
 import { useRecord } from './useCollection';
-import { useIsComplete } from './useIsComplete';
+import { useIsFullyReadable } from './useIsFullyReadable';
 import { useToday } from './useToday';
 
 export interface HabitProgress {
@@ -22,7 +22,7 @@ export interface HabitProgress {
 /** Re-renders only for the logs of `habit`. A log for today does not re-evaluate earlier dates. */
 export function useHabitProgress(habit: Habit): HabitProgress {
   const today = useToday();
-  const isComplete = useIsComplete(habitLogStore);
+  const isComplete = useIsFullyReadable(habitLogStore);
   const todayLog = useRecord(habitLogStore, getHabitLogId(habit.id, today));
   const earlierLogs = useStore(habitLogStore.store, () => getEarlierMonthLogs(habit.id, today));
   const monthLogs = useStore(
@@ -39,7 +39,8 @@ export function useHabitProgress(habit: Habit): HabitProgress {
   function getStatus(date: LocalDate): HabitDayStatus {
     if (date === today) return todayStatus;
     if (date > today) return 'unscheduled';
-    return history?.statuses.at(countDaysBetween(today, date)) ?? 'unscheduled';
+    const ageInDays = countDaysBetween(date, today);
+    return history?.statuses.at(-ageInDays) ?? 'unscheduled';
   }
 
   return {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '~/context/ServicesContext';
 import type { HealthSource } from '~/services/healthSource';
 import { healthSettingsStore, saveHealthTotals } from '~/stores/health';
-import { addLocalDays, type LocalDate } from '~/utils/dates';
+import { getRangeStartDate, type LocalDate } from '~/utils/dates';
 
 import { useSingleton } from './useCollection';
 import { useForegroundCount } from './useForegroundCount';
@@ -14,7 +14,7 @@ import { useToday } from './useToday';
 const SYNC_DAY_COUNT = 30;
 
 export function readRecentHealthTotals(source: HealthSource, today: LocalDate) {
-  return source.readDailyTotals(addLocalDays(today, 1 - SYNC_DAY_COUNT), today);
+  return source.readDailyTotals(getRangeStartDate(today, SYNC_DAY_COUNT), today);
 }
 
 /** While health summaries are on, refreshes the totals on start and on each foreground. */

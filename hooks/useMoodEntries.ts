@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { MoodEntry } from '~/domain/mood';
 import { sliceByDateRange } from '~/domain/records';
 import { moodEntryStore } from '~/stores/moodEntries';
-import { addLocalDays, type LocalDate } from '~/utils/dates';
+import { getRangeStartDate, type LocalDate } from '~/utils/dates';
 
 import { useToday } from './useToday';
 
@@ -19,5 +19,5 @@ export function useMoodEntries(startDate: LocalDate, endDate: LocalDate): MoodEn
 /** Returns the entries of the last `dayCount` dates, today included. */
 export function useRecentMoodEntries(dayCount: number): MoodEntry[] {
   const today = useToday();
-  return useMoodEntries(addLocalDays(today, 1 - dayCount), today);
+  return useMoodEntries(getRangeStartDate(today, dayCount), today);
 }

@@ -5,7 +5,7 @@ import { MIN_DAYS_PER_SIDE } from '~/domain/patternsComparison';
 import { buildPatternInput, type PatternRange } from '~/domain/patternsInput';
 import { getPatternRecords } from '~/stores/patternRecords';
 
-import { useFocusSnapshot } from './useFocusSnapshot';
+import { useStoreSnapshotOnFocus } from './useStoreSnapshotOnFocus';
 import { useToday } from './useToday';
 
 export type PatternReport = NonNullable<ReturnType<typeof usePatterns>>;
@@ -13,7 +13,7 @@ export type PatternReport = NonNullable<ReturnType<typeof usePatterns>>;
 /** Returns undefined until the screen has rendered and the records are loaded. */
 export function usePatterns(range: PatternRange) {
   const today = useToday();
-  const records = useFocusSnapshot(getPatternRecords);
+  const records = useStoreSnapshotOnFocus(getPatternRecords);
 
   return useMemo(() => {
     if (!records) return undefined;

@@ -14,7 +14,7 @@ import { useRecord } from './useCollection';
 export interface PlanSource {
   sourceId: string;
   title: string;
-  isShortened: boolean;
+  isTruncated: boolean;
 }
 
 /** Without an `id`, it neither loads `collection` nor waits for it. */

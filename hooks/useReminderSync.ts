@@ -12,7 +12,7 @@ import { notificationPermissionStore } from '~/stores/notificationPermission';
 import { reminderSettingsStore } from '~/stores/reminders';
 
 import { useForegroundCount } from './useForegroundCount';
-import { useIsComplete } from './useIsComplete';
+import { useIsFullyReadable } from './useIsFullyReadable';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderState } from './useReminderState';
 import { useToday } from './useToday';
@@ -33,9 +33,9 @@ export function useReminderSync(): void {
   const state = useReminderState();
   const today = useToday();
   const foregroundCount = useForegroundCount();
-  const areSettingsComplete = useIsComplete(reminderSettingsStore);
-  const areHabitsComplete = useIsComplete(habitStore);
-  const areGoalsComplete = useIsComplete(goalStore);
+  const areSettingsComplete = useIsFullyReadable(reminderSettingsStore);
+  const areHabitsComplete = useIsFullyReadable(habitStore);
+  const areGoalsComplete = useIsFullyReadable(goalStore);
   const isComplete = areSettingsComplete && areHabitsComplete && areGoalsComplete;
 
   // A failure of either effect is retried on the next foreground.

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import {
   findInvalidField,
-  normalizeFields,
+  normalizeSafetyPlanFields,
   type SafetyPlanFields,
   type SafetyPlanItem,
   type SafetyPlanSection,
@@ -47,7 +47,7 @@ export function useSafetyPlanForm(section: SafetyPlanSection) {
       const field = findInvalidField(fields);
       if (field) return setInvalidField(field);
       const item = editedItem ?? { id: createId(), createdAt: new Date().toISOString(), section };
-      await safetyPlanItemStore.save({ ...item, ...normalizeFields(fields) });
+      await safetyPlanItemStore.save({ ...item, ...normalizeSafetyPlanFields(fields) });
     }
     loadItem();
     onSubmitted?.();

@@ -8,7 +8,7 @@ import { recordSession } from '~/stores/session';
 import { useForegroundCount } from './useForegroundCount';
 import { useSession } from './useSession';
 
-/** Starts Firebase only if the profile names an account, and keeps the profile true to it. */
+/** Starts Firebase only if the profile names an account, and keeps `authUid` equal to its uid. */
 export function useSessionSync(): void {
   const { authClient } = useServices();
   const { user } = useStore(authClient.store);

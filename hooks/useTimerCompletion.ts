@@ -12,7 +12,7 @@ import { showToast } from '~/utils/toast';
 import { useRecord } from './useCollection';
 import { useForegroundCount } from './useForegroundCount';
 
-/** A timer that ended longer ago than this, while the app was away, completes in silence. */
+/** A timer that is overdue by more than this ends without a bell or haptic. */
 const MAX_BELL_DELAY_MS = 3000;
 
 /** Ends the timer of `kind` when it is due, on any screen, and at start-up if it is overdue. */

@@ -7,7 +7,7 @@ import { createId } from '~/utils/ids';
 
 /** JPEG files, addressed by name. A method rejects if a name does not match `photoNameSchema`. */
 export interface PhotoStore {
-  /** Stores a shrunk copy without metadata, deletes the picker's copy, and returns the name. */
+  /** Stores a downscaled copy without metadata, deletes the picker's copy, and returns the name. */
   importPhoto(sourceUri: string): Promise<string>;
   /** Resolves to undefined if the file is missing. */
   findUri(name: string): Promise<string | undefined>;
@@ -35,7 +35,7 @@ function findFile(name: string): File | undefined {
 }
 
 /** Returns the URI of a cached JPEG. It is encoded from the pixels, so it has no source EXIF. */
-async function shrinkImage(sourceUri: string): Promise<string> {
+async function downscaleImage(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
   const nativeObjects: { release(): void }[] = [context];
   try {
@@ -61,9 +61,9 @@ export const photoStore: PhotoStore = {
   async importPhoto(sourceUri) {
     const name = `${createId()}.jpg`;
     try {
-      const shrunkFile = new File(await shrinkImage(sourceUri));
+      const downscaledFile = new File(await downscaleImage(sourceUri));
       getDirectory().create({ idempotent: true });
-      await shrunkFile.move(getFile(name));
+      await downscaledFile.move(getFile(name));
       return name;
     } finally {
       const sourceFile = new File(sourceUri);

@@ -14,7 +14,7 @@ import { habitStore } from './habits';
 import { clearStores, loadAllStores, openStores } from './hydration';
 import { journalEntryStore } from './journalEntries';
 import { moodEntryStore } from './moodEntries';
-import { collections } from './registry';
+import { restorableCollections } from './registry';
 
 const textArbitrary = fc.string({
   unit: fc.oneof(
@@ -46,9 +46,7 @@ async function addHistory({ dayCount, texts, photos }, photoStore) {
 async function readRestorableData(storage, photoStorage) {
   await openStores(storage);
   await loadAllStores();
-  const recordLists = collections
-    .filter(({ definition }) => definition.portability === 'restorable')
-    .map((collection) => collection.getRecords());
+  const recordLists = restorableCollections.map((collection) => collection.getRecords());
   return { recordLists, photos: new Map(photoStorage.values) };
 }
 

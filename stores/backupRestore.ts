@@ -11,7 +11,7 @@ import {
 import { exportStatusStore } from './exportStatus';
 import { habitStore } from './habits';
 import { profileStore } from './profile';
-import { collections } from './registry';
+import { restorableCollections } from './registry';
 
 /** Replaces `shared` of each incoming habit with the phone's value, which is false by default. */
 function keepSharingSettings({ collection, records }: CollectionRecords): CollectionRecords {
@@ -25,9 +25,9 @@ function keepSharingSettings({ collection, records }: CollectionRecords): Collec
 
 /** True if the phone has no record of its own from before `instant`, as on a new phone. */
 function areAllRecordsNewer(instant: string): boolean {
-  return collections
-    .filter(({ definition }) => definition.portability === 'restorable')
-    .every((collection) => collection.getRecords().every(({ updatedAt }) => updatedAt > instant));
+  return restorableCollections.every((collection) =>
+    collection.getRecords().every(({ updatedAt }) => updatedAt > instant),
+  );
 }
 
 /** Photos are written first, so an interruption never leaves a goal without its photos. */

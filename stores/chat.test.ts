@@ -5,7 +5,7 @@ import {
   chatMessageStore,
   chatThreadStore,
   listThreadMessages,
-  saveDraft,
+  saveChatDraft,
   saveOutgoingMessage,
 } from './chat';
 import { loadAllStores, openStores } from './hydration';
@@ -18,9 +18,9 @@ beforeEach(() => {
 });
 
 it('removes a thread that held only a draft when the draft is cleared', async () => {
-  await saveDraft('thread-1', 'Hello');
+  await saveChatDraft('thread-1', 'Hello');
 
-  await saveDraft('thread-1', ' ');
+  await saveChatDraft('thread-1', ' ');
 
   expect([...storage.values.keys()]).toEqual(['cirro/formatVersion']);
 });
@@ -30,7 +30,7 @@ it('keeps a thread whose messages are unreadable when its draft is cleared', asy
   storage.values.set('cirro/chatMessages/thread-1/00000', '{');
   await openStores(storage).then(loadAllStores);
 
-  await saveDraft('thread-1', '');
+  await saveChatDraft('thread-1', '');
 
   expect(chatThreadStore.getRecords()).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import {
   chatMessageSchema,
   chatThreadSchema,
-  getDraftId,
+  getChatDraftId,
   getMessagePartitionKey,
   type ChatMessage,
 } from '~/domain/chat';
@@ -58,8 +58,8 @@ function buildUserMessage(
 }
 
 /** A blank `text` removes the draft, and its thread too if that holds nothing else. */
-export async function saveDraft(threadId: string, text: string): Promise<void> {
-  const id = getDraftId(threadId);
+export async function saveChatDraft(threadId: string, text: string): Promise<void> {
+  const id = getChatDraftId(threadId);
   if (text.trim()) {
     if (!chatThreadStore.findRecord(threadId)) await recordThreadActivity(threadId);
     return chatMessageStore.save(
@@ -108,6 +108,6 @@ export async function deleteThread(threadId: string): Promise<void> {
   removeActiveReply(threadId);
   await chatMessageStore.loadRecords();
   const messageIds = listThreadMessages(threadId).map(({ id }) => id);
-  await chatMessageStore.remove([...messageIds, getDraftId(threadId)]);
+  await chatMessageStore.remove([...messageIds, getChatDraftId(threadId)]);
   await chatThreadStore.remove([threadId]);
 }

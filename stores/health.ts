@@ -41,8 +41,7 @@ export async function saveHealthTotals(dailyTotals: readonly HealthTotals[]): Pr
 /** Turns the setting off and deletes every stored total. */
 export async function disableHealthSummaries(): Promise<void> {
   await healthSettingsStore.updateValue({ isEnabled: false });
-  // Writes are serialised, so this empty one ends after any save that is still in progress.
-  await healthSummaryStore.save();
+  await healthSummaryStore.waitForPendingWrites();
   const summaries = await healthSummaryStore.loadRecords();
   await healthSummaryStore.remove(summaries.map(({ id }) => id));
 }

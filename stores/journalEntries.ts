@@ -1,4 +1,6 @@
-import { isBlankDraft, journalEntrySchema, type JournalDraft } from '~/domain/journal';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import { isBlankJournalDraft, journalEntrySchema, type JournalDraft } from '~/domain/journal';
 
 import { Collection } from './persistence/Collection';
 
@@ -12,13 +14,12 @@ export const journalEntryStore = new Collection({
 
 /** Saves `draft`, or removes its entry if `draft` is blank. */
 export function saveJournalDraft(draft: JournalDraft): Promise<void> {
-  if (isBlankDraft(draft)) return journalEntryStore.remove([draft.id]);
+  if (isBlankJournalDraft(draft)) return journalEntryStore.remove([draft.id]);
   return journalEntryStore.save({ ...draft, title: draft.title?.trim() || undefined });
 }
 
 /** Counts the loaded entries without the sort that `getRecords` repeats after each autosave. */
 export function countJournalEntries(): number {
-  let entryCount = 0;
-  journalEntryStore.store.getState().partitions.forEach(({ length }) => (entryCount += length));
-  return entryCount;
+  const { partitions } = journalEntryStore.store.getState();
+  return sumBy([...partitions.values()], ({ length }) => length);
 }

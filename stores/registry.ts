@@ -57,3 +57,7 @@ export const collections: readonly Collection<StoredRecord>[] = [
   appointmentNoteStore,
   habitImportStore,
 ];
+
+export const restorableCollections = collections.filter(
+  ({ definition }) => definition.portability === 'restorable',
+);

@@ -26,3 +26,13 @@ export function findPartitionPoint<Item>(
   }
   return lowIndex;
 }
+
+/** Returns each distinct value with its count, by descending count and then ascending value. */
+export function countByFrequency(values: readonly string[]): [string, number][] {
+  const counts = new Map<string, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].sort(
+    ([firstValue, firstCount], [secondValue, secondCount]) =>
+      secondCount - firstCount || compareStrings(firstValue, secondValue),
+  );
+}

@@ -58,12 +58,17 @@ export function formatMonth(localDate: LocalDate, today: LocalDate): string {
   return formatDate(localDate, isSameYear(localDate, today) ? 'month' : 'monthYear');
 }
 
+/** Returns the day and month of `localDate`, with the year unless it is the year of `today`. */
+export function formatDayAndMonth(localDate: LocalDate, today: LocalDate): string {
+  return formatDate(localDate, isSameYear(localDate, today) ? 'dayMonth' : 'dayMonthYear');
+}
+
 /** Returns "Today", "Yesterday", "Tomorrow" or the date, with the year if it differs. */
 export function formatRelativeDate(localDate: LocalDate, today: LocalDate): string {
   if (localDate === today) return t('common.today');
   if (localDate === addLocalDays(today, -1)) return t('common.yesterday');
   if (localDate === addLocalDays(today, 1)) return t('common.tomorrow');
-  return formatDate(localDate, isSameYear(localDate, today) ? 'dayMonth' : 'dayMonthYear');
+  return formatDayAndMonth(localDate, today);
 }
 
 export function formatRelativeDateTime(

@@ -9,7 +9,7 @@ export type LocalTime = string;
 export const MS_PER_MINUTE = 60_000;
 export const DAYS_PER_WEEK = 7;
 
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -35,6 +35,11 @@ export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate 
 /** Returns `endDate - startDate` in days. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return differenceInCalendarDays(toInstant(endDate), toInstant(startDate));
+}
+
+/** Returns the first of the `dayCount` dates that end with `endDate`. */
+export function getRangeStartDate(endDate: LocalDate, dayCount: number): LocalDate {
+  return addLocalDays(endDate, 1 - dayCount);
 }
 
 /** Returns the `dayCount` dates that end with `endDate`, in ascending order. */

@@ -31,3 +31,7 @@ export function listWeekdays(): number[] {
     (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
   );
 }
+
+export function formatNumber(value: number): string {
+  return value.toLocaleString(getLanguageTag());
+}

@@ -21,7 +21,7 @@ export default function WelcomeRoute() {
   const isShortScreen = useIsShortScreen();
   const [isAccepted, setIsAccepted] = useState(false);
 
-  const finishOnboarding = useAsyncAction(async ({ shouldSignIn }: { shouldSignIn: boolean }) => {
+  const onboarding = useAsyncAction(async ({ shouldSignIn }: { shouldSignIn: boolean }) => {
     await acceptDisclaimer();
     navigateWhenFocused(() => {
       router.dismissTo('/');
@@ -45,13 +45,13 @@ export default function WelcomeRoute() {
       <Button
         label={t('onboarding.continueAnonymously')}
         isDisabled={!isAccepted}
-        onPress={() => finishOnboarding.run({ shouldSignIn: false })}
+        onPress={() => onboarding.run({ shouldSignIn: false })}
       />
       <Button
         label={t('common.signIn')}
         variant="outlined"
         isDisabled={!isAccepted}
-        onPress={() => finishOnboarding.run({ shouldSignIn: true })}
+        onPress={() => onboarding.run({ shouldSignIn: true })}
       />
       <AppText variant="secondary" color="textMuted" className="text-center">
         {t('onboarding.promise')}

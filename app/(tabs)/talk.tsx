@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfflineNotice } from '~/components/account/OfflineNotice';
 import { ChatSignInPrompt } from '~/components/chat/ChatSignInPrompt';
 import { ConversationStarters } from '~/components/chat/ConversationStarters';
 import { ThreadCard } from '~/components/chat/ThreadCard';
 import { ThreadOptionsSheet } from '~/components/chat/ThreadOptionsSheet';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { LoadingState } from '~/components/common/LoadingState';
+import { OfflineNotice } from '~/components/common/OfflineNotice';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
 import { SectionHeader } from '~/components/common/SectionHeader';
@@ -20,7 +20,7 @@ import { useIsEmpty, useRecords } from '~/hooks/useCollection';
 import { useSession } from '~/hooks/useSession';
 import { chatThreadStore } from '~/stores/chat';
 
-export default function TalkRoute() {
+export default function ThreadListRoute() {
   const { t } = useTranslation();
   const isAnonymous = useSession().status === 'signedOut';
   const isLoaded = useIsChatLoaded();

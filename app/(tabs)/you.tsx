@@ -18,7 +18,7 @@ import { ExportRow } from '~/components/settings/ExportRow';
 import { HealthRow } from '~/components/settings/HealthRow';
 import { RegionRow } from '~/components/settings/RegionRow';
 
-export default function YouRoute() {
+export default function SettingsRoute() {
   const { t } = useTranslation();
 
   return (

@@ -17,7 +17,7 @@ function createNewDraft(template: string | undefined): JournalDraft {
   return templateId ? applyTemplate(draft, templateId) : draft;
 }
 
-export default function JournalEditRoute() {
+export default function EditJournalEntryRoute() {
   const { t } = useTranslation();
   const { id, template } = useLocalSearchParams<{ id?: string; template?: string }>();
   const [newDraft] = useState(() => createNewDraft(template));

@@ -8,7 +8,7 @@ import { useToday } from '~/hooks/useToday';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { createId } from '~/utils/ids';
 
-export default function CheckInRoute() {
+export default function NewMoodEntryRoute() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ score?: string; date?: string }>();
   // One id for the life of the form makes a repeated save replace the entry, not add another.

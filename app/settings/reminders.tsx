@@ -36,12 +36,12 @@ export default function RemindersRoute() {
       <UnreadableDataNotice />
       {reminders.length > 0 && <RemindersOffNotice />}
       {isOverLimit && <InlineNotice message={t('reminders.overLimit')} />}
-      <GroupLabel title={t('reminders.groups.checkIn')} />
+      <GroupLabel title={t('reminders.groups.mood')} />
       <ListGroup>
         <ReminderTimeRow
-          title={t('reminders.checkIn')}
-          value={state.settings.checkInAt}
-          onChange={(checkInAt) => update.run({ checkInAt })}
+          title={t('reminders.mood')}
+          value={state.settings.moodReminderAt}
+          onChange={(moodReminderAt) => update.run({ moodReminderAt })}
         />
       </ListGroup>
       <ReminderGroup kind="habit" reminders={reminders} />

@@ -16,7 +16,7 @@ import {
   type SummaryRecords,
 } from '~/domain/appointmentSummary';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { useFocusSnapshot } from '~/hooks/useFocusSnapshot';
+import { useStoreSnapshotOnFocus } from '~/hooks/useStoreSnapshotOnFocus';
 import { useToday } from '~/hooks/useToday';
 import { appointmentNoteStore } from '~/stores/appointmentNote';
 import { assessmentResultStore } from '~/stores/assessmentResults';
@@ -38,7 +38,7 @@ export default function SummaryPreviewRoute() {
   const { fileSharer } = useServices();
   const today = useToday();
   const { dayCount, sectionIds } = parseSummaryOptions(useLocalSearchParams());
-  const records = useFocusSnapshot(getSummaryRecords);
+  const records = useStoreSnapshotOnFocus(getSummaryRecords);
   const data = records && collectSummaryData(records, dayCount, today);
 
   const sharing = useAsyncAction(

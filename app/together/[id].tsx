@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PartnerDetail } from '~/components/together/PartnerDetail';
-import { PartnershipScreen } from '~/components/together/PartnershipScreen';
-import { SessionGate } from '~/components/together/SessionGate';
+import { PartnerDetail } from '~/components/partnerships/PartnerDetail';
+import { PartnershipScreen } from '~/components/partnerships/PartnershipScreen';
+import { SessionGate } from '~/components/partnerships/SessionGate';
 
 export default function PartnerRoute() {
   const { t } = useTranslation();

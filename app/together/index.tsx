@@ -1,5 +1,5 @@
-import { PartnerListScreen } from '~/components/together/PartnerListScreen';
-import { SessionGate } from '~/components/together/SessionGate';
+import { PartnerListScreen } from '~/components/partnerships/PartnerListScreen';
+import { SessionGate } from '~/components/partnerships/SessionGate';
 
 export default function PartnerListRoute() {
   return (

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { JoinScreen } from '~/components/together/JoinScreen';
-import { SessionGate } from '~/components/together/SessionGate';
+import { JoinScreen } from '~/components/partnerships/JoinScreen';
+import { SessionGate } from '~/components/partnerships/SessionGate';
 import { inviteCodeSchema } from '~/functions/src/contracts/invites';
 
 export default function JoinRoute() {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PartnershipScreen } from '~/components/together/PartnershipScreen';
-import { SessionGate } from '~/components/together/SessionGate';
-import { SharingSettings } from '~/components/together/SharingSettings';
+import { PartnershipScreen } from '~/components/partnerships/PartnershipScreen';
+import { SessionGate } from '~/components/partnerships/SessionGate';
+import { SharingSettings } from '~/components/partnerships/SharingSettings';
 
 export default function SharingRoute() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_VALIDITY_MINUTES,
@@ -10,7 +11,6 @@ import type { CodeMethod } from '~/hooks/useSignIn';
 import { showToast } from '~/utils/toast';
 
 import { CodeField } from './CodeField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { SignInStep, type StepProps } from './SignInStep';
 
 interface CodeEntryStepProps extends Pick<StepProps, 'flow' | 'onBack'> {

@@ -7,6 +7,7 @@ import { ChoiceRow } from '~/components/common/ChoiceRow';
 import { ConfirmDialog } from '~/components/common/ConfirmDialog';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useServices } from '~/context/ServicesContext';
 import { useNavigateWhenFocused } from '~/hooks/useNavigateWhenFocused';
 import { useRequest } from '~/hooks/useRequest';
@@ -14,8 +15,6 @@ import { useSignOut } from '~/hooks/useSignOut';
 import { pendingRevocationStore } from '~/stores/aiConsent';
 import { navigateBack } from '~/utils/navigation';
 import { showToast } from '~/utils/toast';
-
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function DeleteAccountRow({ uid }: { uid: string }) {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '~/components/common/InlineNotice';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useServices } from '~/context/ServicesContext';
 import { useForegroundCount } from '~/hooks/useForegroundCount';
 import { useRequest } from '~/hooks/useRequest';
 import { showToast } from '~/utils/toast';
-
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function EmailVerificationNotice({ email }: { email: string }) {
   const { t } = useTranslation();

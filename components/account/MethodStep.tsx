@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
 import { LoadingState } from '~/components/common/LoadingState';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import type { SignInMethod } from '~/functions/src/contracts/signIn';
 import type { CodeMethod } from '~/hooks/useSignIn';
 
 import { MethodButtons } from './MethodButtons';
 import { PasswordForm } from './PasswordForm';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import { SignInStep, type StepProps } from './SignInStep';
 
 export type StepName = 'methods' | 'signUp' | 'passwordReset' | CodeMethod;

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '~/components/common/ConfirmDialog';
 import { IconButton } from '~/components/common/IconButton';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { RowContent } from '~/components/common/RowContent';
 import { useServices } from '~/context/ServicesContext';
 import type { PasskeySummary } from '~/functions/src/contracts/passkeys';
 import { useRequest } from '~/hooks/useRequest';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeInstant } from '~/utils/dateFormats';
-
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function PasskeyRow({ passkey, onRemoved }: { passkey: PasskeySummary; onRemoved(): void }) {
   const { t } = useTranslation();

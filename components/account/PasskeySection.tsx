@@ -6,6 +6,7 @@ import { GroupLabel } from '~/components/common/GroupLabel';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
 import { LoadingState } from '~/components/common/LoadingState';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useServices } from '~/context/ServicesContext';
 import { useFunctionQuery } from '~/hooks/useFunctionQuery';
 import { useRequest } from '~/hooks/useRequest';
@@ -14,7 +15,6 @@ import { showToast } from '~/utils/toast';
 
 import { PasskeyRow } from './PasskeyRow';
 import { ProgressDialog } from './ProgressDialog';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 /** Lists the account's passkeys, also on a phone that cannot add one. */
 export function PasskeySection({ isEmailUnverified }: { isEmailUnverified: boolean }) {

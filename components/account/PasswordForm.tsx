@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { Button } from '~/components/common/Button';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { TextField } from '~/components/common/TextField';
 import { TextLink } from '~/components/common/TextLink';
 import { emailSchema } from '~/functions/src/contracts/signIn';
 
 import { EmailField } from './EmailField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 import type { StepProps } from './SignInStep';
 
 const MIN_NEW_PASSWORD_LENGTH = 8;

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { TextField } from '~/components/common/TextField';
 import type { RequestErrorCode } from '~/domain/requestErrors';
 import { emailSchema, phoneNumberSchema } from '~/functions/src/contracts/signIn';
 
 import { EmailField } from './EmailField';
-import { RequestErrorNotice } from './RequestErrorNotice';
 
 interface RecipientFormProps {
   type: 'email' | 'phone';

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
+import { FactList, type Fact } from '~/components/common/FactList';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
-
-import { FactList, type Fact } from './FactList';
 
 interface SignInPromptProps {
   title: string;

@@ -2,7 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '~/components/common/LinkRow';
-import { roundScore, type AssessmentResult } from '~/domain/assessments';
+import { roundAssessmentScore, type AssessmentResult } from '~/domain/assessments';
 import { INSTRUMENTS } from '~/domain/instruments';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDate } from '~/utils/dateFormats';
@@ -16,7 +16,7 @@ export function ResultRow({ result }: { result: AssessmentResult }) {
   const href = { pathname: '/assessments/result', params: { id: result.id } };
   const score = t('assessments.history.score', {
     date: formatRelativeDate(result.localDate, today),
-    total: roundScore(result.total),
+    total: roundAssessmentScore(result.total),
     max: INSTRUMENTS[result.instrument].scoring.max,
   });
 

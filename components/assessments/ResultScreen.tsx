@@ -11,7 +11,7 @@ import { Screen } from '~/components/common/Screen';
 import { TextLink } from '~/components/common/TextLink';
 import { ResourceRow } from '~/components/resources/ResourceRow';
 import { ToolRow } from '~/components/tools/ToolRow';
-import { chooseAdvice, findPreviousResult, type AssessmentResult } from '~/domain/assessments';
+import { selectAdvice, findPreviousResult, type AssessmentResult } from '~/domain/assessments';
 import { INSTRUMENTS } from '~/domain/instruments';
 import type { Unsaved } from '~/domain/records';
 import { useRecords } from '~/hooks/useCollection';
@@ -52,7 +52,7 @@ export function ResultScreen({ result, onRetrySave, deleteButton }: ResultScreen
       <ScoreCard result={result} />
       <InlineNotice
         title={t('assessments.result.disclaimer')}
-        message={t(`assessments.result.advice.${chooseAdvice(result)}`, {
+        message={t(`assessments.result.advice.${selectAdvice(result)}`, {
           threshold: followUpThreshold,
         })}
       />

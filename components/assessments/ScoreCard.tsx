@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
-import { roundScore, type AssessmentResult } from '~/domain/assessments';
+import { roundAssessmentScore, type AssessmentResult } from '~/domain/assessments';
 import { INSTRUMENTS } from '~/domain/instruments';
 import type { Unsaved } from '~/domain/records';
 import { useToday } from '~/hooks/useToday';
@@ -27,7 +27,7 @@ export function ScoreCard({ result }: { result: Unsaved<AssessmentResult> }) {
       </AppText>
       <View accessible className="flex-row items-baseline gap-2">
         <AppText variant="display" color="accent">
-          {roundScore(total)}
+          {roundAssessmentScore(total)}
         </AppText>
         <AppText color="textMuted">
           {t('assessments.result.outOf', { max: INSTRUMENTS[instrument].scoring.max })}

@@ -4,7 +4,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '~/components/common/ListRow';
-import { roundScore, type AssessmentResult } from '~/domain/assessments';
+import { roundAssessmentScore, type AssessmentResult } from '~/domain/assessments';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDate } from '~/utils/dateFormats';
 
@@ -24,7 +24,9 @@ function getDirection(difference: number): keyof typeof DIRECTION_BADGES {
 export function ScoreChangeRow({ total, previous }: { total: number; previous: AssessmentResult }) {
   const { t } = useTranslation();
   const today = useToday();
-  const difference = roundScore(roundScore(total) - roundScore(previous.total));
+  const difference = roundAssessmentScore(
+    roundAssessmentScore(total) - roundAssessmentScore(previous.total),
+  );
   const direction = getDirection(difference);
 
   return (
@@ -32,7 +34,7 @@ export function ScoreChangeRow({ total, previous }: { total: number; previous: A
       {...DIRECTION_BADGES[direction]}
       title={t(`assessments.result.change.${direction}`, { difference: Math.abs(difference) })}
       subtitle={t('assessments.result.previous', {
-        total: roundScore(previous.total),
+        total: roundAssessmentScore(previous.total),
         date: formatRelativeDate(previous.localDate, today),
       })}
       onPress={() => openInstrumentPage('history', previous.instrument)}

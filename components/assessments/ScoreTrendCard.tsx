@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
-import { roundScore, type AssessmentResult } from '~/domain/assessments';
+import { roundAssessmentScore, type AssessmentResult } from '~/domain/assessments';
 import { INSTRUMENTS } from '~/domain/instruments';
 import { formatDate } from '~/utils/dateFormats';
 
@@ -14,7 +14,7 @@ const TRACK_HEIGHT = 112;
 export function ScoreTrendCard({ results }: { results: AssessmentResult[] }) {
   const { t } = useTranslation();
   const recentResults = results.slice(-MAX_BAR_COUNT);
-  const totals = recentResults.map(({ total }) => roundScore(total));
+  const totals = recentResults.map(({ total }) => roundAssessmentScore(total));
 
   return (
     <Card className="gap-3">
@@ -25,7 +25,7 @@ export function ScoreTrendCard({ results }: { results: AssessmentResult[] }) {
         {recentResults.map(({ id, instrument, total, localDate }) => (
           <View key={id} className="flex-1 items-center gap-1.5">
             <AppText variant="secondary" font="semibold" color="accent" allowFontScaling={false}>
-              {roundScore(total)}
+              {roundAssessmentScore(total)}
             </AppText>
             <View
               className="w-7 justify-end overflow-hidden rounded-[10px] bg-primaryTint"

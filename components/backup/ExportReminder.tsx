@@ -9,15 +9,14 @@ import { TextLink } from '~/components/common/TextLink';
 import { isExportReminderDue } from '~/domain/backup/exportStatus';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useSingleton } from '~/hooks/useCollection';
-import { useFocusSnapshot } from '~/hooks/useFocusSnapshot';
+import { useStoreSnapshotOnFocus } from '~/hooks/useStoreSnapshotOnFocus';
 import { dismissExportReminder, exportStatusStore } from '~/stores/exportStatus';
 import { healthSummaryStore } from '~/stores/health';
-import { collections } from '~/stores/registry';
+import { restorableCollections } from '~/stores/registry';
 
 function readReminderState() {
   const status = exportStatusStore.getValue();
-  const recordLists = collections
-    .filter(({ definition }) => definition.portability === 'restorable')
+  const recordLists = restorableCollections
     // Health totals arrive many days at a time, and the phone's health store has them too.
     .filter((collection) => collection !== healthSummaryStore)
     .map((collection) => collection.getRecords());
@@ -27,7 +26,7 @@ function readReminderState() {
 export function ExportReminder() {
   const { t } = useTranslation();
   const status = useSingleton(exportStatusStore);
-  const snapshot = useFocusSnapshot(readReminderState);
+  const snapshot = useStoreSnapshotOnFocus(readReminderState);
   const dismissal = useAsyncAction(dismissExportReminder);
 
   // A dismissal or an export changes `status` before the next snapshot.

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '~/components/common/AppText';
 import { ListGroup } from '~/components/common/ListGroup';
 import { RowContent } from '~/components/common/RowContent';
-import { getLanguageTag } from '~/utils/deviceLocale';
+import { formatNumber } from '~/utils/deviceLocale';
 
 const CATEGORY_ICONS = {
   moodEntries: Smile,
@@ -61,7 +61,7 @@ export function RecordCounts({ counts, subtitles, unchangedCount = 0 }: RecordCo
       {rows.map(({ count, ...row }) => (
         <RowContent key={row.title} {...row}>
           <AppText variant="button" font="semibold" color="accent">
-            {count.toLocaleString(getLanguageTag())}
+            {formatNumber(count)}
           </AppText>
         </RowContent>
       ))}

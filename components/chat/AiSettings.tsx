@@ -23,8 +23,8 @@ export function AiSettings({ uid }: { uid: string }) {
   const { t } = useTranslation();
   const { granted, providerName } = useAiConsent();
   const revocation = useAsyncAction(useAiConsentActions(uid).revokeConsent);
-  const [openSheet, setOpenSheet] = useState<'consent' | 'payload'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [sheetName, setSheetName] = useState<'consent' | 'payload'>();
+  const closeSheet = () => setSheetName(undefined);
 
   return (
     <>
@@ -35,12 +35,12 @@ export function AiSettings({ uid }: { uid: string }) {
           title={t('chat.settings.consent')}
           subtitle={t(`chat.settings.${granted ? 'granted' : 'notGranted'}`, { providerName })}
           isOn={granted}
-          onChange={(isOn) => (isOn ? setOpenSheet('consent') : revocation.run())}
+          onChange={(isOn) => (isOn ? setSheetName('consent') : revocation.run())}
         />
         <ListRow
           icon={Eye}
           title={t('chat.payload.open')}
-          onPress={() => setOpenSheet('payload')}
+          onPress={() => setSheetName('payload')}
         />
       </ListGroup>
 
@@ -55,10 +55,10 @@ export function AiSettings({ uid }: { uid: string }) {
       </ListGroup>
       <InlineNotice tone="success" icon={Lock} message={t('chat.settings.neverShared')} />
 
-      {openSheet === 'consent' && (
+      {sheetName === 'consent' && (
         <ConsentSheet uid={uid} origin="settings" onGranted={closeSheet} onDecline={closeSheet} />
       )}
-      {openSheet === 'payload' && <PayloadSheet onClose={closeSheet} />}
+      {sheetName === 'payload' && <PayloadSheet onClose={closeSheet} />}
     </>
   );
 }

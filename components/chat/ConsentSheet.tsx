@@ -3,12 +3,12 @@ import Server from 'lucide-react-native/icons/server';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { FactList, type Fact } from '~/components/account/FactList';
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
+import { FactList, type Fact } from '~/components/common/FactList';
 import { LoadingState } from '~/components/common/LoadingState';
 import { Mascot } from '~/components/common/Mascot';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { Sheet } from '~/components/common/Sheet';
 import { listEnabledCategories } from '~/domain/aiConsent';
 import { useAiConsent, useAiConsentActions } from '~/hooks/useAiConsent';

@@ -9,8 +9,8 @@ import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { NIGHT_GRADIENT } from '~/constants/theme';
-import { useServices } from '~/context/ServicesContext';
 import type { DictationStatus } from '~/hooks/useDictation';
+import { useOpenSettingsAction } from '~/hooks/useOpenSettingsAction';
 
 const PULSE = {
   animationName: { from: { transform: [{ scale: 0.86 }] }, to: { transform: [{ scale: 1 }] } },
@@ -21,17 +21,16 @@ const PULSE = {
 
 export function DictationPanel({ status, onStop }: { status: DictationStatus; onStop(): void }) {
   const { t } = useTranslation();
-  const { linkOpener } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const isMotionReduced = useReducedMotion();
 
   if (status === 'idle') return null;
   if (status !== 'listening') {
-    const action = { label: t('common.openSettings'), onPress: linkOpener.openSystemSettings };
     return (
       <InlineNotice
         icon={Mic}
         message={t(`chat.dictation.${status}`)}
-        action={status === 'denied' ? action : undefined}
+        action={status === 'denied' ? openSettingsAction : undefined}
       />
     );
   }

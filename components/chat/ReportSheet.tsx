@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { ChoiceRow } from '~/components/common/ChoiceRow';
 import { ListGroup } from '~/components/common/ListGroup';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { Sheet } from '~/components/common/Sheet';
 import { useServices } from '~/context/ServicesContext';
 import { REPORT_REASONS, type ReportReason } from '~/functions/src/contracts/chat';

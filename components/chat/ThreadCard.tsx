@@ -8,12 +8,13 @@ import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { IconButton } from '~/components/common/IconButton';
 import { Tag } from '~/components/common/Tag';
-import { getDraftId, type ChatThread } from '~/domain/chat';
+import { getChatDraftId, type ChatThread } from '~/domain/chat';
 import { useThreadMessages } from '~/hooks/useChatThread';
 import { useRecord } from '~/hooks/useCollection';
 import { useToday } from '~/hooks/useToday';
 import { chatMessageStore } from '~/stores/chat';
 import { formatRelativeInstant } from '~/utils/dateFormats';
+import { collapseWhitespace } from '~/utils/text';
 
 interface ThreadCardProps {
   thread: ChatThread;
@@ -23,7 +24,7 @@ interface ThreadCardProps {
 export const ThreadCard = memo(function ThreadCard({ thread, onOpenOptions }: ThreadCardProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const draft = useRecord(chatMessageStore, getDraftId(thread.id));
+  const draft = useRecord(chatMessageStore, getChatDraftId(thread.id));
   const lastMessage = useThreadMessages(thread.id).at(-1);
   const title = thread.title ?? t('chat.threads.untitled');
 
@@ -47,7 +48,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, onOpenOptions }: Th
           {title}
         </AppText>
         <AppText variant="compact" color="textMuted" numberOfLines={2}>
-          {(draft ?? lastMessage)?.text.replace(/\s+/g, ' ')}
+          {collapseWhitespace((draft ?? lastMessage)?.text ?? '')}
         </AppText>
       </Card>
       <IconButton

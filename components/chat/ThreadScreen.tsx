@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfflineNotice } from '~/components/account/OfflineNotice';
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { InlineNotice } from '~/components/common/InlineNotice';
+import { OfflineNotice } from '~/components/common/OfflineNotice';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { Screen } from '~/components/common/Screen';
 import { hasRecentRiskPhrase } from '~/domain/chat';
 import type { RequestErrorCode } from '~/domain/requestErrors';

@@ -10,7 +10,7 @@ interface CheckboxProps {
   onToggle(): void;
 }
 
-/** A round tick with a 44 pt target and no visible label. */
+/** A round checkbox with a 44 pt target and no visible label. */
 export function Checkbox({ label, isChecked, onToggle }: CheckboxProps) {
   function handlePress() {
     playImpactHaptic();

@@ -6,6 +6,11 @@ import { useColors } from '~/context/ThemeContext';
 
 import { AppIcon } from './AppIcon';
 
+export interface Badge {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
 interface IconBadgeProps {
   icon: LucideIcon;
   tone?: Tone;

@@ -16,6 +16,7 @@ export function ContactButton({ onOpen, fallback, className = '', ...button }: C
 
   function handleFailure() {
     setHasFailed(true);
+    // `announceMessage` is silent while the app is locked, and Crisis must not be.
     AccessibilityInfo.announceForAccessibility(`${fallback.instruction} ${fallback.address}`);
   }
 

@@ -5,6 +5,7 @@ import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { Tag } from '~/components/common/Tag';
 import type { CrisisLine } from '~/domain/crisisLines';
+import { joinDetails } from '~/utils/text';
 
 import { CallButton } from './CallButton';
 import { ManualContact } from './ManualContact';
@@ -22,7 +23,7 @@ export function CrisisLineCard({ line }: { line: CrisisLine }) {
       <View className="items-start gap-0.5">
         <AppText font="medium">{line.name}</AppText>
         <AppText variant="secondary" color="textMuted">
-          {languages ? `${hours} · ${languages}` : hours}
+          {joinDetails(hours, languages)}
         </AppText>
         {line.note && <AppText variant="secondary">{line.note}</AppText>}
         {line.audience === 'youth' && <Tag label={t('crisis.youth')} />}

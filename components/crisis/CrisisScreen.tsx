@@ -39,8 +39,8 @@ export function CrisisScreen({
   const { t } = useTranslation();
   // Local state keeps the region changeable when storage is failing.
   const [regionCode, setRegionCode] = useState(useRegionCode());
-  const [isChoosingRegion, setIsChoosingRegion] = useState(false);
-  const closeRegionSheet = () => setIsChoosingRegion(false);
+  const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
+  const closeRegionSheet = () => setIsRegionSheetOpen(false);
   const region = findCrisisRegion(regionCode);
   const regionName = region?.name ?? t('crisis.region.choose');
 
@@ -62,7 +62,7 @@ export function CrisisScreen({
           icon={Globe}
           label={regionName}
           accessibilityLabel={t('crisis.region.change', { name: regionName })}
-          onPress={() => setIsChoosingRegion(true)}
+          onPress={() => setIsRegionSheetOpen(true)}
         />
       </SectionHeader>
       {region?.lines.map((line) => (
@@ -101,7 +101,7 @@ export function CrisisScreen({
       {/* On this screen, the sheet's help button returns to the numbers. */}
       <HelpContext value={closeRegionSheet}>
         <RegionSheet
-          isOpen={isChoosingRegion}
+          isOpen={isRegionSheetOpen}
           regionCode={regionCode}
           onSelect={setRegionCode}
           onClose={closeRegionSheet}

@@ -21,7 +21,7 @@ interface RegionSheetProps {
 export function RegionSheet({ isOpen, regionCode, onSelect, onClose }: RegionSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const saveRegion = useAsyncAction((region: string) => profileStore.updateValue({ region }));
+  const regionChange = useAsyncAction((region: string) => profileStore.updateValue({ region }));
 
   const matchesQuery = createSearchMatcher(query);
   const regions = [
@@ -33,7 +33,7 @@ export function RegionSheet({ isOpen, regionCode, onSelect, onClose }: RegionShe
     onSelect?.(code);
     onClose();
     setQuery('');
-    void saveRegion.run(code);
+    void regionChange.run(code);
   }
 
   return (

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { Tag } from '~/components/common/Tag';
-import { joinDetails } from '~/components/planner/joinDetails';
 import type { Goal } from '~/domain/goals';
 import { useToday } from '~/hooks/useToday';
+import { joinDetails } from '~/utils/text';
 
 import { formatGoalSummary } from './goalLabels';
 import { GoalProgressBar } from './GoalProgressBar';

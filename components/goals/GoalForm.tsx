@@ -6,7 +6,7 @@ import { EditorScreen } from '~/components/common/EditorScreen';
 import { ListGroup } from '~/components/common/ListGroup';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { TextField } from '~/components/common/TextField';
-import { ShortenedSourceNotice } from '~/components/planner/ShortenedSourceNotice';
+import { TruncatedSourceNotice } from '~/components/planner/TruncatedSourceNotice';
 import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
 import { ReminderTimeRow } from '~/components/reminders/ReminderTimeRow';
 import {
@@ -76,7 +76,7 @@ export function GoalForm({ goal, source }: GoalFormProps) {
         value={draft.title}
         onChangeText={(title) => updateDraft({ title })}
       />
-      <ShortenedSourceNotice source={source} />
+      <TruncatedSourceNotice source={source} />
       <TextField
         multiline
         label={t('goals.why')}

@@ -8,7 +8,7 @@ import { ListRow } from '~/components/common/ListRow';
 import { ProgressBar } from '~/components/common/ProgressBar';
 import { calculateKeyResultProgress } from '~/domain/goalProgress';
 import type { KeyResult } from '~/domain/goals';
-import { getLanguageTag } from '~/utils/deviceLocale';
+import { formatNumber } from '~/utils/deviceLocale';
 import { createId } from '~/utils/ids';
 
 import { GoalSection, type GoalEditingProps } from './GoalSection';
@@ -18,8 +18,8 @@ function KeyResultRow({ keyResult, onPress }: { keyResult: KeyResult; onPress():
   const { t } = useTranslation();
   const { title, current, target } = keyResult;
   const values = t('goals.keyResults.values', {
-    current: current.toLocaleString(getLanguageTag()),
-    target: target.toLocaleString(getLanguageTag()),
+    current: formatNumber(current),
+    target: formatNumber(target),
   });
 
   return (

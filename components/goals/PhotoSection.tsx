@@ -1,13 +1,12 @@
-import { noop } from 'es-toolkit/function/noop';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { LoadingState } from '~/components/common/LoadingState';
-import { useServices } from '~/context/ServicesContext';
 import { MAX_GOAL_PHOTO_COUNT } from '~/domain/goals';
 import type { GoalPhotos } from '~/hooks/useGoalPhotos';
+import { useOpenSettingsAction } from '~/hooks/useOpenSettingsAction';
 
 import { GoalSection } from './GoalSection';
 import { PhotoGrid } from './PhotoGrid';
@@ -15,27 +14,23 @@ import { RemovalDialog } from './RemovalDialog';
 
 export function PhotoSection({ photos }: { photos: GoalPhotos }) {
   const { t } = useTranslation();
-  const { linkOpener } = useServices();
-  const { names, problem, isAdding, addPhotos, removePhoto } = photos;
+  const openSettingsAction = useOpenSettingsAction();
+  const { names, errorCode, isAdding, addPhotos, removePhoto } = photos;
   const [removedName, setRemovedName] = useState<string>();
-  const settingsAction = {
-    label: t('common.openSettings'),
-    onPress: () => linkOpener.openSystemSettings().catch(noop),
-  };
 
   return (
     <>
       <GoalSection
         name="photos"
         icon={ImagePlus}
-        isEmpty={names.length === 0 && !isAdding && !problem}
+        isEmpty={names.length === 0 && !isAdding && !errorCode}
         onAdd={addPhotos}
       >
-        {problem && (
+        {errorCode && (
           <InlineNotice
             tone="warning"
-            message={t(`goals.photos.problems.${problem}`, { limit: MAX_GOAL_PHOTO_COUNT })}
-            action={problem === 'denied' ? settingsAction : undefined}
+            message={t(`goals.photos.problems.${errorCode}`, { limit: MAX_GOAL_PHOTO_COUNT })}
+            action={errorCode === 'denied' ? openSettingsAction : undefined}
           />
         )}
         <PhotoGrid names={names} onRemove={setRemovedName} />

@@ -1,14 +1,13 @@
 import { t } from 'i18next';
 
-import { joinDetails } from '~/components/planner/joinDetails';
 import type { Goal } from '~/domain/goals';
-import { formatDate } from '~/utils/dateFormats';
+import { formatDayAndMonth } from '~/utils/dateFormats';
 import type { LocalDate } from '~/utils/dates';
+import { joinDetails } from '~/utils/text';
 
 export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
   if (dueDate === today) return t('goals.dueToday');
-  const isCurrentYear = dueDate.startsWith(today.slice(0, 4));
-  const date = formatDate(dueDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+  const date = formatDayAndMonth(dueDate, today);
   return t(dueDate < today ? 'goals.overdue' : 'goals.due', { date });
 }
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '~/components/common/Card';
-import { joinDetails } from '~/components/planner/joinDetails';
-import { SplitRow } from '~/components/planner/SplitRow';
+import { SplitRow } from '~/components/common/SplitRow';
 import type { Habit } from '~/domain/habits';
 import { isHabitActive } from '~/domain/habitSchedule';
 import { useHabitProgress } from '~/hooks/useHabitProgress';
 import { useIsHabitShared } from '~/hooks/usePartnerships';
+import { joinDetails } from '~/utils/text';
 
 import { HABIT_BADGES } from './habitBadges';
 import { HabitEncouragement } from './HabitEncouragement';

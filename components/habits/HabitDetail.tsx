@@ -10,7 +10,6 @@ import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
-import { joinDetails } from '~/components/planner/joinDetails';
 import { PlanHeaderCard } from '~/components/planner/PlanHeaderCard';
 import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
 import type { Habit } from '~/domain/habits';
@@ -28,6 +27,7 @@ import { useToday } from '~/hooks/useToday';
 import { deleteHabit, habitStore } from '~/stores/habits';
 import { formatTime } from '~/utils/dateFormats';
 import { navigateBack } from '~/utils/navigation';
+import { joinDetails } from '~/utils/text';
 
 import { HabitCalendar } from './HabitCalendar';
 import { HabitEncouragement } from './HabitEncouragement';

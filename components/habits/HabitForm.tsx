@@ -6,8 +6,8 @@ import { GroupLabel } from '~/components/common/GroupLabel';
 import { ListGroup } from '~/components/common/ListGroup';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { TextField } from '~/components/common/TextField';
-import { ShortenedSourceNotice } from '~/components/planner/ShortenedSourceNotice';
 import { SlotField } from '~/components/planner/SlotField';
+import { TruncatedSourceNotice } from '~/components/planner/TruncatedSourceNotice';
 import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
 import { ReminderTimeRow } from '~/components/reminders/ReminderTimeRow';
 import { buildHabit, isValidHabitDraft, type HabitDraft } from '~/domain/habitDraft';
@@ -84,7 +84,7 @@ export function HabitForm({ habit, source }: HabitFormProps) {
         value={draft.title}
         onChangeText={(title) => updateDraft({ title })}
       />
-      <ShortenedSourceNotice source={source} />
+      <TruncatedSourceNotice source={source} />
       <HabitIconField value={draft.icon} onChange={(icon) => updateDraft({ icon })} />
       <WeekdayField
         days={draft.days}

@@ -13,7 +13,7 @@ import { toggleHabitLog } from '~/stores/habits';
 import { ShareDayChip } from './ShareDayChip';
 import { StreakTag } from './StreakTag';
 
-/** Today's control: a streak and a tick for a build habit, a lapse button for a reduce habit. */
+/** Today's control: a streak and a checkbox for a build habit, a lapse button for a reduce habit. */
 export function HabitLogControls({ habit, progress }: { habit: Habit; progress: HabitProgress }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -10,10 +9,10 @@ import Pill from 'lucide-react-native/icons/pill';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sprout from 'lucide-react-native/icons/sprout';
 
-import type { Tone } from '~/constants/theme';
+import type { Badge } from '~/components/common/IconBadge';
 import type { Habit } from '~/domain/habits';
 
-export const HABIT_BADGES: Record<Habit['icon'], { icon: LucideIcon; tone: Tone }> = {
+export const HABIT_BADGES: Record<Habit['icon'], Badge> = {
   sprout: { icon: Sprout, tone: 'success' },
   footprints: { icon: Footprints, tone: 'success' },
   book: { icon: BookOpen, tone: 'primary' },

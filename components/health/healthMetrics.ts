@@ -8,7 +8,7 @@ import Smile from 'lucide-react-native/icons/smile';
 
 import type { Tone } from '~/constants/theme';
 import type { HealthMetric } from '~/domain/health';
-import { getLanguageTag } from '~/utils/deviceLocale';
+import { formatNumber } from '~/utils/deviceLocale';
 
 const MINUTES_PER_HOUR = 60;
 /** Apple Health divides -1 to 1 into seven equal bands, and the middle one is neutral. */
@@ -30,7 +30,7 @@ function formatMinutes(totalMinutes: number): string {
 }
 
 function formatSteps(stepCount: number): string {
-  return stepCount.toLocaleString(getLanguageTag());
+  return formatNumber(stepCount);
 }
 
 function formatValence(valence: number): string {

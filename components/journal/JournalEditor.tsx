@@ -5,7 +5,7 @@ import { KeyboardController, useKeyboardState } from 'react-native-keyboard-cont
 
 import { DiscardDialog } from '~/components/common/DiscardDialog';
 import { Screen } from '~/components/common/Screen';
-import { isBlankDraft, type JournalDraft, type JournalTemplateId } from '~/domain/journal';
+import { isBlankJournalDraft, type JournalDraft, type JournalTemplateId } from '~/domain/journal';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useRecord } from '~/hooks/useCollection';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
@@ -39,10 +39,10 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }) 
   const isStored = useRecord(journalEntryStore, draft.id) !== undefined;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isCompact = useIsShortScreen() && isKeyboardVisible;
-  const isBlank = isBlankDraft(draft);
+  const isBlank = isBlankJournalDraft(draft);
   const closeSheet = () => setSheetName(undefined);
 
-  const convertEntry = useAsyncAction(async (area: 'habits' | 'goals') => {
+  const conversion = useAsyncAction(async (area: 'habits' | 'goals') => {
     closeSheet();
     if (!(await saveDraft())) return;
     router.navigate({ pathname: `/${area}/edit`, params: { sourceId: `journal:${draft.id}` } });
@@ -106,7 +106,7 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }) 
       )}
       {sheetName === 'actions' && (
         <EntryActionsSheet
-          onConvert={convertEntry.run}
+          onConvert={conversion.run}
           onDelete={() => deleteEntry().then(() => navigateWhenFocused(navigateBack))}
           onClose={closeSheet}
         />

@@ -83,9 +83,9 @@ function LoadedEditor({
 
   useEffect(() => {
     // The page shrinks when the keyboard opens.
-    const revealCaret = () => editor.isFocused && editor.commands.scrollIntoView();
-    window.addEventListener('resize', revealCaret);
-    return () => window.removeEventListener('resize', revealCaret);
+    const scrollCaretIntoView = () => editor.isFocused && editor.commands.scrollIntoView();
+    window.addEventListener('resize', scrollCaretIntoView);
+    return () => window.removeEventListener('resize', scrollCaretIntoView);
   }, [editor]);
 
   useDOMImperativeHandle<DOMImperativeFactory>(

@@ -21,11 +21,11 @@ export function SearchableEntryList({ entries }: { entries: JournalEntry[] }) {
   const { t } = useTranslation();
   const today = useToday();
   const [input, setInput] = useState('');
-  const [chosenTag, setChosenTag] = useState<string>();
+  const [requestedTag, setRequestedTag] = useState<string>();
   const query = useDeferredValue(input);
   const tags = useMemo(() => listJournalTags(entries), [entries]);
   // An edit can remove the last use of the chosen tag.
-  const selectedTag = tags.find((tag) => tag === chosenTag);
+  const selectedTag = tags.find((tag) => tag === requestedTag);
   const results = useMemo(
     () => searchJournal(entries, query, selectedTag),
     [entries, query, selectedTag],
@@ -33,7 +33,7 @@ export function SearchableEntryList({ entries }: { entries: JournalEntry[] }) {
 
   function clearFilters() {
     setInput('');
-    setChosenTag(undefined);
+    setRequestedTag(undefined);
   }
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<JournalEntry>) {
@@ -55,7 +55,7 @@ export function SearchableEntryList({ entries }: { entries: JournalEntry[] }) {
           <UnreadableDataNotice />
           <SearchField label={t('journal.search')} value={input} onChangeText={setInput} />
           {tags.length > 0 && (
-            <TagFilter tags={tags} selectedTag={selectedTag} onSelect={setChosenTag} />
+            <TagFilter tags={tags} selectedTag={selectedTag} onSelect={setRequestedTag} />
           )}
         </View>
       }

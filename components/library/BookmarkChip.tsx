@@ -10,7 +10,7 @@ import { libraryBookmarkStore, setLibraryBookmark } from '~/stores/library';
 export function BookmarkChip({ itemId }: { itemId: string }) {
   const { t } = useTranslation();
   const isBookmarked = useRecord(libraryBookmarkStore, itemId) !== undefined;
-  const toggleBookmark = useAsyncAction(() => setLibraryBookmark(itemId, !isBookmarked));
+  const bookmarkToggle = useAsyncAction(() => setLibraryBookmark(itemId, !isBookmarked));
 
   return (
     <Chip
@@ -18,7 +18,7 @@ export function BookmarkChip({ itemId }: { itemId: string }) {
       icon={isBookmarked ? Check : Bookmark}
       label={t(isBookmarked ? 'library.item.saved' : 'library.item.save')}
       isSelected={isBookmarked}
-      onPress={toggleBookmark.run}
+      onPress={bookmarkToggle.run}
     />
   );
 }

@@ -1,9 +1,9 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
 import { ListRow } from '~/components/common/ListRow';
+import { useServices } from '~/context/ServicesContext';
 import { formatHostname, type Citation } from '~/domain/libraryCitations';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useOpenLibraryLink } from '~/hooks/useOpenLibraryLink';
@@ -12,10 +12,10 @@ import { showToast } from '~/utils/toast';
 /** Opens the cited page. A book has no page, so its reference goes to the share sheet. */
 export function CitationRow({ citation }: { citation: Citation }) {
   const { t } = useTranslation();
+  const { textSharer } = useServices();
   const openLink = useOpenLibraryLink();
-  const shareReference = useAsyncAction(
-    (message: string) => Share.share({ message }),
-    () => showToast(t('library.citations.shareFailed'), 'danger'),
+  const sharing = useAsyncAction(textSharer.shareText, () =>
+    showToast(t('library.citations.shareFailed'), 'danger'),
   );
 
   const { title, details } =
@@ -30,7 +30,7 @@ export function CitationRow({ citation }: { citation: Citation }) {
       : citation;
 
   function handlePress() {
-    if (citation.kind === 'book') void shareReference.run(`${title}\n${details}`);
+    if (citation.kind === 'book') void sharing.run(`${title}\n${details}`);
     else void openLink(citation.url);
   }
 

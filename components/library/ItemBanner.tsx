@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import type { LibraryItem } from '~/domain/library';
+import { joinDetails } from '~/utils/text';
 
 import { LibraryCover } from './LibraryCover';
 import { formatByline, formatLength } from './libraryLabels';
@@ -29,7 +30,7 @@ export function ItemBanner({ item, label, titleRole }: ItemBannerProps) {
         <AppText role={titleRole} variant="heading" font="serif">
           {item.title}
         </AppText>
-        <AppText variant="secondary">{`${formatByline(item)} · ${formatLength(item)}`}</AppText>
+        <AppText variant="secondary">{joinDetails(formatByline(item), formatLength(item))}</AppText>
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '~/components/common/LinkRow';
 import type { LibraryItem } from '~/domain/library';
+import { joinDetails } from '~/utils/text';
 
 import { LibraryCover } from './LibraryCover';
 import { formatByline } from './libraryLabels';
@@ -14,7 +15,7 @@ export function LibraryItemRow({ item }: { item: LibraryItem }) {
       href={`/library/${item.id}`}
       leading={<LibraryCover item={item} size="small" />}
       title={item.title}
-      subtitle={`${t(`library.types.${item.type}`)} · ${formatByline(item)}`}
+      subtitle={joinDetails(t(`library.types.${item.type}`), formatByline(item))}
     />
   );
 }

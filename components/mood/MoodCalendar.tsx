@@ -8,7 +8,7 @@ import { calculateOverallScore } from '~/domain/moodStatistics';
 import { useMoodEntries } from '~/hooks/useMoodEntries';
 import type { LocalDate } from '~/utils/dates';
 
-import { describeScore } from './moodLabels';
+import { describeMoodScore } from './moodLabels';
 import { MoodLegend } from './MoodLegend';
 
 function MoodCalendarDay({ localDate }: { localDate: LocalDate }) {
@@ -18,7 +18,7 @@ function MoodCalendarDay({ localDate }: { localDate: LocalDate }) {
   return (
     <CalendarDay
       localDate={localDate}
-      statusLabel={score ? describeScore(score) : t('mood.tiles.noEntries')}
+      statusLabel={score ? describeMoodScore(score) : t('mood.tiles.noEntries')}
       fillColor={score && MOOD_COLORS[score]}
       textColor={score && 'onMood'}
       onPress={() => router.navigate(`/mood/day/${localDate}`)}

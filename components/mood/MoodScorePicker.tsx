@@ -8,7 +8,7 @@ import { ANIMATION_DURATION_MS, SHADOWS } from '~/constants/theme';
 import { MOOD_SCORES, type MoodScore } from '~/domain/mood';
 import { playSelectionHaptic } from '~/utils/haptics';
 
-import { describeScore } from './moodLabels';
+import { describeMoodScore } from './moodLabels';
 
 const OVERSHOOT_EASING = cubicBezier(0.3, 2.6, 0.6, 1);
 
@@ -34,7 +34,7 @@ export function MoodScorePicker({ value, onChange }: MoodScorePickerProps) {
           <PressableScale
             key={score}
             role="radio"
-            aria-label={describeScore(score)}
+            aria-label={describeMoodScore(score)}
             aria-checked={isSelected}
             // VoiceOver says "selected" only for this state. ARIA forbids aria-selected on a radio.
             accessibilityState={{ selected: isSelected }}

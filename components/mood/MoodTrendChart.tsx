@@ -21,7 +21,7 @@ interface ChartPoint {
   meanScore: number | undefined;
 }
 
-function getY(score: number): number {
+function getScoreY(score: number): number {
   return PLOT.top + ((5 - score) / 4) * PLOT.height;
 }
 
@@ -30,9 +30,9 @@ function hasScore(point: ChartPoint): point is ChartPoint & { meanScore: number 
 }
 
 const getPointX = (point: ChartPoint) => point.x;
-const getPointY = (point: ChartPoint) => getY(point.meanScore ?? NaN);
+const getPointY = (point: ChartPoint) => getScoreY(point.meanScore ?? NaN);
 const createLinePath = line(getPointX, getPointY).defined(hasScore).curve(curveMonotoneX);
-const createAreaPath = area(getPointX, getY(1), getPointY).curve(curveMonotoneX);
+const createAreaPath = area(getPointX, getScoreY(1), getPointY).curve(curveMonotoneX);
 
 interface MoodTrendChartProps {
   dates: LocalDate[];
@@ -74,8 +74,8 @@ export function MoodTrendChart({ dates, dailyMeans }: MoodTrendChartProps) {
               key={score}
               x1={AXIS_ICON_SIZE + 8}
               x2={width}
-              y1={getY(score)}
-              y2={getY(score)}
+              y1={getScoreY(score)}
+              y2={getScoreY(score)}
               stroke={colors.border}
               strokeDasharray="3 4"
             />
@@ -89,7 +89,7 @@ export function MoodTrendChart({ dates, dailyMeans }: MoodTrendChartProps) {
             <Circle
               key={localDate}
               cx={x}
-              cy={getY(meanScore)}
+              cy={getScoreY(meanScore)}
               r={isWeek ? 5.5 : 3}
               fill={MOOD_COLORS[roundMoodScore(meanScore)]}
               stroke={colors.primary}
@@ -112,7 +112,11 @@ export function MoodTrendChart({ dates, dailyMeans }: MoodTrendChartProps) {
         </Svg>
       )}
       {AXIS_SCORES.map((score) => (
-        <View key={score} className="absolute" style={{ top: getY(score) - AXIS_ICON_SIZE / 2 }}>
+        <View
+          key={score}
+          className="absolute"
+          style={{ top: getScoreY(score) - AXIS_ICON_SIZE / 2 }}
+        >
           <Mascot expression={score} size={AXIS_ICON_SIZE} />
         </View>
       ))}

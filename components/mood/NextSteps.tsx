@@ -1,33 +1,22 @@
 import { router, type Href } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Flower2 from 'lucide-react-native/icons/flower-2';
-import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Target from 'lucide-react-native/icons/target';
-import Timer from 'lucide-react-native/icons/timer';
-import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 
+import type { Badge } from '~/components/common/IconBadge';
 import { LeadAction } from '~/components/common/LeadAction';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
-import type { Tone } from '~/constants/theme';
+import { TOOL_LINKS } from '~/components/tools/toolLinks';
 import type { MoodEntry } from '~/domain/mood';
 import { suggestNextSteps, type NextStep } from '~/domain/nextSteps';
 
-const STEP_LINKS: Record<NextStep, { icon: LucideIcon; tone: Tone; href: Href }> = {
+const STEP_LINKS: Record<NextStep, Badge & { href: Href }> = {
+  ...TOOL_LINKS,
   support: { icon: HeartHandshake, tone: 'danger', href: '/crisis' },
-  breathing: { icon: Wind, tone: 'info', href: '/tools/breathing' },
-  grounding: { icon: Hand, tone: 'success', href: '/tools/grounding' },
   journal: { icon: PenLine, tone: 'warning', href: '/journal/edit' },
   gratitude: { icon: Heart, tone: 'warning', href: '/journal/edit?template=gratitude' },
-  affirmations: { icon: Sparkles, tone: 'info', href: '/tools/affirmations' },
-  meditation: { icon: Flower2, tone: 'primary', href: '/tools/meditation' },
-  focus: { icon: Timer, tone: 'warning', href: '/tools/focus' },
-  goals: { icon: Target, tone: 'success', href: '/goals' },
 };
 
 export function NextSteps({ entry }: { entry: MoodEntry }) {

@@ -4,7 +4,7 @@ import { isBuiltInFeeling } from '~/domain/feelings';
 import type { MoodScore } from '~/domain/mood';
 
 /** Returns the accessible name of `score`, such as "Low, 2 of 5". */
-export function describeScore(score: MoodScore): string {
+export function describeMoodScore(score: MoodScore): string {
   return t('mood.scoreDescription', { name: t(`mood.scores.${score}`), score });
 }
 

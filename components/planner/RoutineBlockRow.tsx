@@ -4,13 +4,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '~/components/common/IconButton';
+import { SplitRow } from '~/components/common/SplitRow';
 import type { RoutineBlock } from '~/domain/planner';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { moveRoutineBlock } from '~/stores/planner';
 import { formatTime } from '~/utils/dateFormats';
 import { playSelectionHaptic } from '~/utils/haptics';
-
-import { SplitRow } from './SplitRow';
 
 interface RoutineBlockRowProps {
   block: RoutineBlock;

@@ -14,8 +14,8 @@ import { listSlotBlocks } from '~/domain/planner';
 import { useRecords } from '~/hooks/useCollection';
 import { habitStore } from '~/stores/habits';
 import { routineBlockStore } from '~/stores/planner';
+import { joinDetails } from '~/utils/text';
 
-import { joinDetails } from './joinDetails';
 import { RoutineBlockRow } from './RoutineBlockRow';
 import { TimelineSlot } from './TimelineSlot';
 

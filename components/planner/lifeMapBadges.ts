@@ -10,10 +10,10 @@ import Star from 'lucide-react-native/icons/star';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import type { Tone } from '~/constants/theme';
+import type { Badge } from '~/components/common/IconBadge';
 import type { LifeArea, LifeItem } from '~/domain/planner';
 
-export const LIFE_AREA_BADGES: Record<LifeArea, { icon: LucideIcon; tone: Tone }> = {
+export const LIFE_AREA_BADGES: Record<LifeArea, Badge> = {
   health: { icon: HeartPulse, tone: 'success' },
   relationships: { icon: UsersRound, tone: 'warning' },
   work: { icon: Briefcase, tone: 'info' },

@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
-import type { Tone } from '~/constants/theme';
+import type { Badge } from '~/components/common/IconBadge';
 import type { RoutineSlot } from '~/domain/habits';
 
-export const SLOT_BADGES: Record<RoutineSlot, { icon: LucideIcon; tone: Tone }> = {
+export const SLOT_BADGES: Record<RoutineSlot, Badge> = {
   morning: { icon: Sunrise, tone: 'warning' },
   afternoon: { icon: Sun, tone: 'info' },
   evening: { icon: Moon, tone: 'primary' },

@@ -8,10 +8,10 @@ import { GroupLabel } from '~/components/common/GroupLabel';
 import { LinkRow } from '~/components/common/LinkRow';
 import { ListGroup } from '~/components/common/ListGroup';
 import { formatSchedule } from '~/components/habits/habitLabels';
-import { joinDetails } from '~/components/planner/joinDetails';
 import type { Reminder } from '~/domain/reminders';
 import { useNotificationPermission } from '~/hooks/useNotificationPermission';
 import { formatTime } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 const EMPTY_ROWS = {
   habit: { icon: Repeat, href: '/habits' },

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Heart from 'lucide-react-native/icons/heart';
@@ -7,10 +6,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
 
-import type { Tone } from '~/constants/theme';
+import type { Badge } from '~/components/common/IconBadge';
 import type { SafetyPlanSection } from '~/domain/safetyPlan';
 
-export const SECTION_BADGES: Record<SafetyPlanSection, { icon: LucideIcon; tone: Tone }> = {
+export const SECTION_BADGES: Record<SafetyPlanSection, Badge> = {
   warningSigns: { icon: CloudRain, tone: 'warning' },
   soloCoping: { icon: Coffee, tone: 'success' },
   distractions: { icon: MapPin, tone: 'info' },

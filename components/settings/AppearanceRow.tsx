@@ -21,7 +21,7 @@ export function AppearanceRow() {
   const { t } = useTranslation();
   const profile = useSingleton(profileStore);
   const [isOpen, setIsOpen] = useState(false);
-  const saveAppearance = useAsyncAction((appearance: typeof profile.appearance) =>
+  const appearanceChange = useAsyncAction((appearance: typeof profile.appearance) =>
     profileStore.updateValue({ appearance }),
   );
 
@@ -47,7 +47,7 @@ export function AppearanceRow() {
               icon={ICONS[appearance]}
               title={t(`settings.appearance.${appearance}`)}
               isSelected={appearance === profile.appearance}
-              onPress={() => saveAppearance.run(appearance)}
+              onPress={() => appearanceChange.run(appearance)}
             />
           ))}
         </ListGroup>

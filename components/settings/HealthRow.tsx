@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '~/components/common/ConfirmDialog';
 import { SwitchRow } from '~/components/common/SwitchRow';
 import { TextLink } from '~/components/common/TextLink';
-import { HealthProblemSheet, type HealthProblem } from '~/components/health/HealthProblemSheet';
+import { HealthErrorSheet, type HealthErrorCode } from '~/components/health/HealthErrorSheet';
 import { useServices } from '~/context/ServicesContext';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useRecords, useSingleton } from '~/hooks/useCollection';
@@ -25,14 +25,14 @@ export function HealthRow() {
   const today = useToday();
   const { isEnabled } = useSingleton(healthSettingsStore);
   const hasTotals = useRecords(healthSummaryStore).length > 0;
-  const [problem, setProblem] = useState<HealthProblem>();
+  const [errorCode, setErrorCode] = useState<HealthErrorCode>();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function enableSummaries() {
-    if (!(await healthSource.isAvailable())) return setProblem('unavailable');
+    if (!(await healthSource.isAvailable())) return setErrorCode('unavailable');
     await healthSource.requestAccess();
     const dailyTotals = await readRecentHealthTotals(healthSource, today);
-    if (dailyTotals.length === 0) return setProblem('unreadable');
+    if (dailyTotals.length === 0) return setErrorCode('unreadable');
     await healthSettingsStore.updateValue({ isEnabled: true });
     await saveHealthTotals(dailyTotals);
   }
@@ -72,7 +72,9 @@ export function HealthRow() {
         onConfirm={disabling.run}
         onClose={() => setIsConfirming(false)}
       />
-      {problem && <HealthProblemSheet problem={problem} onClose={() => setProblem(undefined)} />}
+      {errorCode && (
+        <HealthErrorSheet errorCode={errorCode} onClose={() => setErrorCode(undefined)} />
+      )}
     </>
   );
 }

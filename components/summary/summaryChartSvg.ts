@@ -21,14 +21,14 @@ interface ChartPoint {
   score: number;
 }
 
-function getY(score: number): number {
+function getScoreY(score: number): number {
   return PLOT.top + ((5 - score) / 4) * PLOT.height;
 }
 
 const hasScore = ({ score }: ChartPoint) => score > 0;
 const createLinePath = line<ChartPoint>()
   .x(({ x }) => x)
-  .y(({ score }) => getY(score))
+  .y(({ score }) => getScoreY(score))
   .defined(hasScore);
 
 /** Returns SVG markup for both the preview and the PDF. It contains no text that the user wrote. */
@@ -52,8 +52,8 @@ export function renderChartSvg(
 
   const gridLines = MOOD_SCORES.map(
     (score) =>
-      `<path d="M${PLOT.left - 6} ${getY(score)}H${width}" stroke="${colors.border}"/>` +
-      renderLabel(score, 5, getY(score) + 4, 'middle'),
+      `<path d="M${PLOT.left - 6} ${getScoreY(score)}H${width}" stroke="${colors.border}"/>` +
+      renderLabel(score, 5, getScoreY(score) + 4, 'middle'),
   );
   const dateLabels = points.map(({ date, x }, index) => {
     const anchor = anchorsByIndex[index];
@@ -62,7 +62,7 @@ export function renderChartSvg(
   });
   const markers = scoredPoints.map(
     ({ x, score }) =>
-      `<circle cx="${x}" cy="${getY(score)}" r="${Math.min(4, 1 + stepWidth / 4)}"
+      `<circle cx="${x}" cy="${getScoreY(score)}" r="${Math.min(4, 1 + stepWidth / 4)}"
         fill="${MOOD_COLORS[roundMoodScore(score)]}"/>`,
   );
 

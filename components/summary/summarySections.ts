@@ -9,7 +9,7 @@ import {
   type SummaryData,
   type SummarySectionId,
 } from '~/domain/appointmentSummary';
-import { roundScore } from '~/domain/assessments';
+import { roundAssessmentScore } from '~/domain/assessments';
 import { INSTRUMENTS } from '~/domain/instruments';
 import { convertHtmlToText } from '~/domain/journalHtml';
 import { formatDate } from '~/utils/dateFormats';
@@ -57,7 +57,7 @@ function describeResult({ result, previousResult }: SummaryData['assessments'][n
   const headline = formatHeadline(result);
   if (!previousResult) return t('summary.document.change.first', { headline });
 
-  const change = roundScore(result.total - previousResult.total);
+  const change = roundAssessmentScore(result.total - previousResult.total);
   const date = formatDate(previousResult.localDate, 'dayMonthYear');
   if (change === 0) return t('summary.document.change.same', { headline, date });
   const direction = change > 0 ? 'higher' : 'lower';
@@ -77,7 +77,7 @@ function listAssessmentRows({ assessments }: SummaryData): SummaryRow[] {
         date: formatDate(localDate, 'dayMonth'),
       }),
       value: t('summary.document.score', {
-        total: roundScore(total),
+        total: roundAssessmentScore(total),
         max: INSTRUMENTS[instrument].scoring.max,
       }),
       warning: selfHarmFlag ? t('summary.document.selfHarm') : undefined,

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function/noop';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,10 @@ import { View } from 'react-native';
 import { AppText } from '~/components/common/AppText';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { NightScreen } from '~/components/common/NightScreen';
-import { useServices } from '~/context/ServicesContext';
 import { TIMER_DURATIONS, type TimerKind } from '~/domain/timers';
 import { useCountdown } from '~/hooks/useCountdown';
 import { useNotificationPermission } from '~/hooks/useNotificationPermission';
+import { useOpenSettingsAction } from '~/hooks/useOpenSettingsAction';
 
 import { CountdownControls } from './CountdownControls';
 import { CountdownDial } from './CountdownDial';
@@ -24,7 +23,7 @@ interface TimerScreenProps {
 
 export function TimerScreen({ kind, footerAccessory }: TimerScreenProps) {
   const { t } = useTranslation();
-  const { linkOpener } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { areRemindersOff } = useNotificationPermission();
   const [minutes, setMinutes] = useState(TIMER_DURATIONS[kind].defaultMinutes);
   const countdown = useCountdown(kind, minutes);
@@ -61,10 +60,7 @@ export function TimerScreen({ kind, footerAccessory }: TimerScreenProps) {
           tone="primary"
           icon={BellOff}
           message={t('timers.notificationsOff')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => linkOpener.openSystemSettings().catch(noop),
-          }}
+          action={openSettingsAction}
         />
       )}
     </NightScreen>

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Checkbox } from '~/components/common/Checkbox';
-import { joinDetails } from '~/components/planner/joinDetails';
-import { SplitRow } from '~/components/planner/SplitRow';
+import { SplitRow } from '~/components/common/SplitRow';
 import { getRoutineCompletionId, type RoutineBlock } from '~/domain/planner';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useRecord } from '~/hooks/useCollection';
 import { useToday } from '~/hooks/useToday';
 import { routineCompletionStore, toggleRoutineCompletion } from '~/stores/planner';
 import { formatTime } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 export function BlockTimelineRow({ block }: { block: RoutineBlock }) {
   const { t } = useTranslation();

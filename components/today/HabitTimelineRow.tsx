@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SplitRow } from '~/components/common/SplitRow';
 import { HabitEncouragement } from '~/components/habits/HabitEncouragement';
 import { HabitLogControls } from '~/components/habits/HabitLogControls';
 import { HabitReward } from '~/components/habits/HabitReward';
-import { joinDetails } from '~/components/planner/joinDetails';
-import { SplitRow } from '~/components/planner/SplitRow';
 import type { Habit } from '~/domain/habits';
 import { useHabitProgress } from '~/hooks/useHabitProgress';
 import { useToday } from '~/hooks/useToday';
 import { formatTime } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 export function HabitTimelineRow({ habit }: { habit: Habit }) {
   const { t } = useTranslation();

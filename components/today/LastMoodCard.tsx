@@ -8,6 +8,7 @@ import { formatFeeling } from '~/components/mood/moodLabels';
 import { getMoodLocalTime, type MoodEntry } from '~/domain/mood';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDateTime } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 const MAX_FEELING_COUNT = 2;
 
@@ -22,7 +23,7 @@ export function LastMoodCard({ entry }: { entry: MoodEntry }) {
       <ListRow
         leading={<Mascot expression={entry.score} size={40} />}
         title={t('today.lastCheckIn', { score: t(`mood.scores.${entry.score}`) })}
-        subtitle={feelings ? `${dateTime} · ${feelings}` : dateTime}
+        subtitle={joinDetails(dateTime, feelings)}
         onPress={() => router.navigate(`/mood/day/${entry.localDate}`)}
       />
     </ListGroup>

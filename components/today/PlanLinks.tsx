@@ -1,7 +1,4 @@
 import { router } from 'expo-router';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,12 +6,9 @@ import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { IconBadge } from '~/components/common/IconBadge';
 import { SectionHeader } from '~/components/common/SectionHeader';
+import { describeTool } from '~/components/tools/toolLinks';
 
-const LINKS = [
-  { titleKey: 'habits.title', icon: Repeat, tone: 'success', href: '/habits' },
-  { titleKey: 'planner.routines.title', icon: Sunrise, tone: 'warning', href: '/planner/routines' },
-  { titleKey: 'goals.title', icon: Target, tone: 'info', href: '/goals' },
-] as const;
+const TOOL_IDS = ['habits', 'routines', 'goals'] as const;
 
 export function PlanLinks() {
   const { t } = useTranslation();
@@ -23,7 +17,7 @@ export function PlanLinks() {
     <>
       <SectionHeader title={t('today.plan.title')} />
       <View className="flex-row flex-wrap gap-2.5">
-        {LINKS.map(({ titleKey, icon, tone, href }) => (
+        {TOOL_IDS.map((toolId) => describeTool({ toolId })).map(({ title, icon, tone, href }) => (
           <Card
             key={href}
             onPress={() => router.navigate(href)}
@@ -31,7 +25,7 @@ export function PlanLinks() {
           >
             <IconBadge icon={icon} tone={tone} />
             <AppText variant="compact" font="medium" className="-mx-2">
-              {t(titleKey)}
+              {title}
             </AppText>
           </Card>
         ))}

@@ -22,7 +22,7 @@ function useDoneCount<Item extends StoredRecord>(
   );
 }
 
-/** Counts the items that have a tick. A reduce habit has none. */
+/** Counts the items that can have a completion. A reduce habit cannot. */
 export function TimelineTotals({ items }: { items: readonly TimelineItem[] }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -8,13 +8,13 @@ import { Mascot } from '~/components/common/Mascot';
 import { RowContent } from '~/components/common/RowContent';
 import { formatDueDate } from '~/components/goals/goalLabels';
 import { MilestoneRow } from '~/components/goals/MilestoneRow';
-import { joinDetails } from '~/components/planner/joinDetails';
 import { listDueMilestones, listTodayGoals } from '~/domain/goals';
 import { useIsLoaded, useRecords } from '~/hooks/useCollection';
 import { useNotificationPermission } from '~/hooks/useNotificationPermission';
 import { useToday } from '~/hooks/useToday';
 import { goalStore } from '~/stores/goals';
 import { formatTime } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 /** Goal reminders and due milestones. With none and an empty timeline, it says the day is free. */
 export function TodayGoals({ isTimelineEmpty }: { isTimelineEmpty: boolean }) {

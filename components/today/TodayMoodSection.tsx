@@ -5,8 +5,8 @@ import { EmptyState } from '~/components/common/EmptyState';
 import { useIsEmpty, useRecords } from '~/hooks/useCollection';
 import { moodEntryStore } from '~/stores/moodEntries';
 
-import { CheckInCard } from './CheckInCard';
 import { LastMoodCard } from './LastMoodCard';
+import { MoodPromptCard } from './MoodPromptCard';
 
 export function TodayMoodSection() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function TodayMoodSection() {
   }
   return (
     <>
-      <CheckInCard />
+      <MoodPromptCard />
       {lastEntry && <LastMoodCard entry={lastEntry} />}
     </>
   );

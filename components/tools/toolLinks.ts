@@ -1,6 +1,5 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Compass from 'lucide-react-native/icons/compass';
@@ -19,9 +18,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
 
-import type { Tone } from '~/constants/theme';
+import type { Badge } from '~/components/common/IconBadge';
 
-const TOOL_LINKS = {
+export const TOOL_LINKS = {
   breathing: { icon: Wind, tone: 'info', href: '/tools/breathing' },
   grounding: { icon: Hand, tone: 'success', href: '/tools/grounding' },
   meditation: { icon: Flower2, tone: 'primary', href: '/tools/meditation' },
@@ -39,7 +38,7 @@ const TOOL_LINKS = {
   resources: { icon: HeartHandshake, tone: 'info', href: '/tools/resources' },
   together: { icon: Users, tone: 'success', href: '/together' },
   summary: { icon: FileText, tone: 'primary', href: '/settings/summary' },
-} satisfies Record<string, { icon: LucideIcon; tone: Tone; href: Href }>;
+} satisfies Record<string, Badge & { href: Href }>;
 
 export type ToolId = keyof typeof TOOL_LINKS;
 

@@ -17,8 +17,8 @@ const LOG_FILE_NAME = 'emulators.log';
 const LAN_CONFIG_FILE_NAME = 'firebase.lan.json';
 
 const PREREQUISITES = [
-  { executable: 'java', remedy: 'Install Java 17 or later.' },
-  { executable: 'firebase', remedy: 'Run "npm install --global firebase-tools@14".' },
+  { executable: 'java', installInstruction: 'Install Java 17 or later.' },
+  { executable: 'firebase', installInstruction: 'Run "npm install --global firebase-tools@14".' },
 ];
 
 const EMULATOR_ENVIRONMENT = {
@@ -31,8 +31,9 @@ const EMULATOR_ENVIRONMENT = {
 };
 
 function assertPrerequisites(): void {
-  for (const { executable, remedy } of PREREQUISITES) {
-    if (!findExecutable(executable)) throw new Error(`"${executable}" is not on PATH. ${remedy}`);
+  for (const { executable, installInstruction } of PREREQUISITES) {
+    if (!findExecutable(executable))
+      throw new Error(`"${executable}" is not on PATH. ${installInstruction}`);
   }
 }
 

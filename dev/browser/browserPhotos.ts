@@ -8,7 +8,7 @@ import { createFakePhotoStore } from '../fakes/fakePhotoStore';
 import { selectFiles } from './fileInput';
 import { createIndexedDbStorage } from './indexedDbStorage';
 
-async function encodeShrunkJpeg(objectUrl: string): Promise<string> {
+async function encodeDownscaledJpeg(objectUrl: string): Promise<string> {
   const image = new Image();
   image.src = objectUrl;
   await image.decode().finally(() => URL.revokeObjectURL(objectUrl));
@@ -23,7 +23,7 @@ async function encodeShrunkJpeg(objectUrl: string): Promise<string> {
 
 export function createBrowserPhotoStore(): PhotoStore {
   const storage = createIndexedDbStorage(createStore('cirro-photos', 'photos'));
-  return createFakePhotoStore(storage, encodeShrunkJpeg);
+  return createFakePhotoStore(storage, encodeDownscaledJpeg);
 }
 
 export const browserPhotoPicker: PhotoPicker = {

@@ -8,7 +8,7 @@ import { getWeekday, toInstant } from '~/utils/dates';
 
 import type { SampleContext } from './sampleContext';
 
-const CHECK_IN_HOURS = ['08', '13', '21'];
+const MOOD_ENTRY_HOURS = ['08', '13', '21'];
 const WEEKDAY_EFFECTS = [0.4, -0.5, -0.2, 0, 0, 0.2, 0.9];
 
 const NOTES: Record<MoodScore, string[]> = {
@@ -37,7 +37,7 @@ function createSampleMoodEntries(context: SampleContext): MoodEntry[] {
   return dates.flatMap((date, dateIndex) => {
     const baseline = 3.3 + 0.6 * Math.sin(dateIndex / 5) + (WEEKDAY_EFFECTS[getWeekday(date)] ?? 0);
 
-    return CHECK_IN_HOURS.filter(() => isDense || getRandom() < 0.55)
+    return MOOD_ENTRY_HOURS.filter(() => isDense || getRandom() < 0.55)
       .map((hour) => toInstant(date, `${hour}:${10 + Math.floor(getRandom() * 50)}`))
       .filter((instant) => instant <= now)
       .map((instant) => {

@@ -1,3 +1,5 @@
+import { padTwoDigits } from '~/utils/dates';
+
 import { extractDateWords, type MonthNumbers } from './monthNames';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
@@ -22,10 +24,6 @@ const CJK_MONTH_SUFFIX = /[月월]/;
 const CLOCK_TIME = /^(\d{1,2}):([0-5]\d)(?::[0-5]\d)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 const CJK_AM_MARKER = /上午|凌晨|清晨|早上|午前|오전/;
 const CJK_PM_MARKER = /下午|中午|傍晚|晚上|午後|오후/;
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 function expandYear(year: number): number {
   return year < 100 ? 2000 + year : year;

@@ -38,7 +38,7 @@ export class ImportError extends Error {
 
 /** Throws `emptyFile` or `tooLarge`. Call it with a file's size before reading the file. */
 export function assertImportSize(byteCount: number): void {
-  if (byteCount === 0) throw new ImportError('emptyFile', 'The file is empty');
+  if (byteCount === 0) throw new ImportError('emptyFile', 'byteCount must be greater than 0');
   if (byteCount > MAX_IMPORT_BYTES) {
     throw new ImportError(
       'tooLarge',

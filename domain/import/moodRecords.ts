@@ -37,7 +37,7 @@ export function buildMoodRecords(entries: readonly ImportedMoodEntry[], journalT
 
   for (const entry of entries) {
     const { id, score, note = '' } = entry;
-    if (!score) throw new RangeError(`Entry ${id} must have a score`);
+    if (!score) throw new RangeError(`entry.score must be defined for id ${id}`);
     const timestamp = createTimestamp(entry);
     const feelings = uniq(entry.feelings.map(normalizeFeeling));
     const draft = { score, feelings, timestamp, note: hasLongNote(entry) ? '' : note };

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { signInMethodSchema, type SignInMethod } from './contracts/signIn.ts';
-import { aiConsentSchema } from './contracts/users.ts';
+import { providerNameSchema } from './contracts/users.ts';
 import { ApiError } from './http/apiError.ts';
 
 const textSchema = z.string().min(1);
@@ -26,7 +26,7 @@ const SCHEMAS = {
   phoneCode: z.object({ SMS_GATEWAY_URL: httpUrlSchema, SMS_GATEWAY_TOKEN: textSchema }),
   passkey: z.object({ PASSKEY_RP_ID: textSchema, PASSKEY_ORIGINS: textSchema.pipe(listSchema) }),
   ai: z.object({
-    AI_PROVIDER_NAME: aiConsentSchema.shape.providerName,
+    AI_PROVIDER_NAME: providerNameSchema,
     // Required: without `baseURL` the openai package sends requests to its default host.
     AI_BASE_URL: httpUrlSchema,
     AI_MODEL: textSchema,

@@ -7,7 +7,7 @@ import { authorizeChatRequest } from './chat/authorization.ts';
 import { createChatHandler } from './chat/chatHandler.ts';
 import { reportReply as reportReplyOperation } from './chat/replyReports.ts';
 import { createOperationHandler } from './http/operations.ts';
-import { togetherRouter } from './together/router.ts';
+import { partnershipRouter } from './partnerships/router.ts';
 
 initializeApp();
 
@@ -24,7 +24,7 @@ function createOptions(...secrets: string[]): HttpsOptions {
 
 // Operations that follow each other share a function, so that a flow has at most one cold start.
 export const auth = onRequest(createOptions('SMTP_URL', 'SMS_GATEWAY_TOKEN'), authRouter);
-export const together = onRequest(createOptions(), togetherRouter);
+export const partnerships = onRequest(createOptions(), partnershipRouter);
 
 export const aiChat = onRequest(
   createOptions('AI_API_KEY'),

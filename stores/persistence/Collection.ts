@@ -121,6 +121,10 @@ export class Collection<Item extends StoredRecord> {
     });
   }
 
+  waitForPendingWrites(): Promise<void> {
+    return this.enqueueTask(async () => {});
+  }
+
   private getTable(): PartitionedTable<Item> {
     if (!this.table) throw new Error(`Collection ${this.definition.name} is not open`);
     return this.table;

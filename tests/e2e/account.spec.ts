@@ -109,14 +109,14 @@ for (const provider of ['Google', 'Apple']) {
 test('a cancelled attempt does not sign in when its response arrives', async ({ page }) => {
   const user = await createUser();
   await openSignIn(page);
-  let heldRoute;
-  await page.route(/signInWithPassword/, (route) => (heldRoute = route));
+  let pendingRoute;
+  await page.route(/signInWithPassword/, (route) => (pendingRoute = route));
   await submitLogin(page, user);
-  await expect.poll(() => heldRoute).toBeDefined();
+  await expect.poll(() => pendingRoute).toBeDefined();
 
   await pressControl(page, 'Cancel');
   const lookupResponse = page.waitForResponse(/accounts:lookup/);
-  await heldRoute.continue();
+  await pendingRoute.continue();
   await (await lookupResponse).finished();
   await pressControl(page, 'Back');
 

@@ -9,7 +9,7 @@ test('acceptance check 1: a new user reaches the empty Today screen', async ({ p
   await expect(getControl(page, 'Add your first check-in')).toBeVisible();
 });
 
-test('acceptance check 2: a low, anxious check-in suggests breathing and is in the history after a restart', async ({
+test('acceptance check 2: a low, anxious mood entry suggests breathing and is in the history after a restart', async ({
   page,
 }) => {
   await openApp(page);
@@ -27,7 +27,7 @@ test('acceptance check 2: a low, anxious check-in suggests breathing and is in t
   await expect(getControl(page, /^Low .* anxious$/)).toBeVisible();
 });
 
-test('a check-in keeps its date and time when the time zone changes', async ({ browser }) => {
+test('a mood entry keeps its date and time when the time zone changes', async ({ browser }) => {
   const losAngelesPage = await browser.newPage({ timezoneId: 'America/Los_Angeles' });
   await losAngelesPage.clock.setSystemTime('2026-03-10T22:30:00-07:00');
   await openApp(losAngelesPage, '/mood/check-in');

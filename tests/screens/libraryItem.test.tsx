@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 import { useVideoPlayer } from 'expo-video';
-import { Share } from 'react-native';
 
 import {
   libraryBookmarkStore,
@@ -155,12 +154,11 @@ describe('library links', () => {
   });
 
   it('passes the reference of a book to the share sheet', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    await renderApp({ path: BOOK_PATH });
+    const { services } = await renderApp({ path: BOOK_PATH });
 
     await pressControl(/ISBN 9780358003328/);
 
-    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('BJ Fogg (2019)') });
+    expect(services.textSharer.messages).toEqual([expect.stringContaining('BJ Fogg (2019)')]);
   });
 });
 

@@ -77,7 +77,7 @@ describe('a completion', () => {
 });
 
 describe('the queue', () => {
-  it('sends one count after tick, untick and tick offline and a restart', async () => {
+  it('sends one count after a completion, its removal and a second completion offline and a restart', async () => {
     const { services, unmount } = await renderWithHabit({ isOnline: false });
     await toggleCompletion();
     await toggleCompletion();

@@ -14,7 +14,7 @@ async function seedReminders({ pushGateway }) {
   await goalStore.save(createGoal({ reminderAt: '15:00' }));
 }
 
-async function setCheckInReminder(promptResult) {
+async function setMoodReminder(promptResult) {
   const { services } = await renderApp({ path: '/settings/reminders' });
   services.pushGateway.promptResult = promptResult;
   services.dateTimePicker.queuedValues.push(new Date('2026-06-04T15:00'));
@@ -30,21 +30,21 @@ describe('permission', () => {
   });
 
   it('is requested when the first reminder is set', async () => {
-    const services = await setCheckInReminder('granted');
+    const services = await setMoodReminder('granted');
 
     expect(listPending(services)).toMatchObject([{ time: '15:00', route: '/mood/check-in' }]);
   });
 
   it('leaves a refused reminder saved and marked off', async () => {
-    await setCheckInReminder('denied');
+    await setMoodReminder('denied');
 
-    expect(reminderSettingsStore.getValue().checkInAt).toBe('15:00');
+    expect(reminderSettingsStore.getValue().moodReminderAt).toBe('15:00');
     expect(screen.getByText('Off')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
   it('turns a refused reminder on once it is granted in the system settings', async () => {
-    const services = await setCheckInReminder('denied');
+    const services = await setMoodReminder('denied');
 
     services.pushGateway.permission = 'granted';
     await setAppState('active');

@@ -127,7 +127,11 @@ describe('previewInvite', () => {
   it("returns the inviter's name for a code typed in lower case with separators", async () => {
     const typedCode = ` ${code.slice(0, 5)} - ${code.slice(5)}`.toLowerCase();
 
-    const response = await postToFunction('together/previewInvite', { code: typedCode }, invitee);
+    const response = await postToFunction(
+      'partnerships/previewInvite',
+      { code: typedCode },
+      invitee,
+    );
 
     expect(await response.json()).toEqual({ inviterName: 'Inviter', expiresAt: invite.expiresAt });
   });

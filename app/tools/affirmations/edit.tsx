@@ -7,7 +7,7 @@ import { useIsLoaded, useRecord } from '~/hooks/useCollection';
 import { useLastDefined } from '~/hooks/useLastDefined';
 import { customAffirmationStore } from '~/stores/affirmations';
 
-export default function AffirmationEditRoute() {
+export default function EditAffirmationRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const affirmation = useLastDefined(useRecord(customAffirmationStore, id));

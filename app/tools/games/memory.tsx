@@ -1,7 +1,7 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '~/components/common/Button';
 import { InlineNotice } from '~/components/common/InlineNotice';
@@ -19,6 +19,7 @@ import {
 } from '~/domain/memoryGame';
 import { usePersonalBest } from '~/hooks/usePersonalBest';
 import { playSelectionHaptic, playSuccessHaptic } from '~/utils/haptics';
+import { announceMessage } from '~/utils/toast';
 
 const MISMATCH_DURATION_MS = 1200;
 
@@ -50,9 +51,7 @@ export default function MemoryGameRoute() {
 
     const name = t(`games.symbols.${symbol}`);
     const isMatch = nextGame.matchedFaces.includes(symbol);
-    AccessibilityInfo.announceForAccessibility(
-      isMatch ? t('games.memory.matchAnnouncement', { name }) : name,
-    );
+    announceMessage(isMatch ? t('games.memory.matchAnnouncement', { name }) : name);
     if (isMatch) playSuccessHaptic();
     else playSelectionHaptic();
     if (isMemoryGameWon(nextGame)) void recordScore(nextGame.turnCount);

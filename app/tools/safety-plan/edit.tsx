@@ -6,7 +6,7 @@ import { DiscardDialog } from '~/components/common/DiscardDialog';
 import { Screen } from '~/components/common/Screen';
 import { StepButtons } from '~/components/common/StepButtons';
 import { StepProgress } from '~/components/common/StepProgress';
-import { PlanSectionEditor } from '~/components/safetyPlan/PlanSectionEditor';
+import { SafetyPlanSectionEditor } from '~/components/safetyPlan/SafetyPlanSectionEditor';
 import {
   SAFETY_PLAN_SECTIONS,
   SAFETY_PLAN_STEPS,
@@ -19,7 +19,7 @@ import { safetyPlanItemStore } from '~/stores/safetyPlan';
 import { navigateBack } from '~/utils/navigation';
 
 /** Edits the section in the `section` parameter. Without one, it leads through every section. */
-export default function SafetyPlanEditRoute() {
+export default function EditSafetyPlanRoute() {
   const { t } = useTranslation();
   const navigateWhenFocused = useNavigateWhenFocused();
   const params = useLocalSearchParams();
@@ -66,7 +66,7 @@ export default function SafetyPlanEditRoute() {
           }
         />
       )}
-      <PlanSectionEditor section={section} items={items} form={form} />
+      <SafetyPlanSectionEditor section={section} items={items} form={form} />
       <DiscardDialog guard={form.guard} />
     </Screen>
   );

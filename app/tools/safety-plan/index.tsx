@@ -8,7 +8,7 @@ import { EmptyState } from '~/components/common/EmptyState';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
-import { PlanSectionCard } from '~/components/safetyPlan/PlanSectionCard';
+import { SafetyPlanSectionCard } from '~/components/safetyPlan/SafetyPlanSectionCard';
 import { SAFETY_PLAN_STEPS } from '~/domain/safetyPlan';
 import { useIsEmpty } from '~/hooks/useCollection';
 import { safetyPlanItemStore } from '~/stores/safetyPlan';
@@ -40,9 +40,9 @@ export default function SafetyPlanRoute() {
         <>
           <AppText color="textMuted">{t('safetyPlan.intro')}</AppText>
           {SAFETY_PLAN_STEPS.map((section, index) => (
-            <PlanSectionCard key={section} section={section} stepNumber={index + 1} />
+            <SafetyPlanSectionCard key={section} section={section} stepNumber={index + 1} />
           ))}
-          <PlanSectionCard section="reasons" />
+          <SafetyPlanSectionCard section="reasons" />
         </>
       )}
       <InlineNotice tone="primary" icon={Lock} message={t('safetyPlan.privacy')} />

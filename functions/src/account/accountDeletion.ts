@@ -10,8 +10,8 @@ import { authenticateRequest } from '../http/authentication.ts';
 import type { HttpRequest } from '../http/handler.ts';
 import { definePublicOperation } from '../http/operations.ts';
 import { deleteRateLimits } from '../http/rateLimit.ts';
-import { queryInvites } from '../together/invites.ts';
-import { deletePartnership, queryPartnerships } from '../together/partnerships.ts';
+import { queryInvites } from '../partnerships/invites.ts';
+import { deletePartnership, queryPartnerships } from '../partnerships/partnerships.ts';
 
 /** Returns the caller's account, or undefined if the token is valid and the account is deleted. */
 async function findCallerAccount(request: HttpRequest): Promise<UserRecord | undefined> {

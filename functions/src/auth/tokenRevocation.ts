@@ -1,9 +1,9 @@
-import { HOUR_MS } from '../contracts/localDates.ts';
+import { MS_PER_HOUR } from '../contracts/localDates.ts';
 import { computeSha256 } from '../cryptography.ts';
 import { createExpiryTimestamp, getTokenRevocations } from '../database.ts';
 
 /** Longer than the one-hour lifetime of an ID token. */
-const REVOCATION_LIFETIME_MS = 2 * HOUR_MS;
+const REVOCATION_LIFETIME_MS = 2 * MS_PER_HOUR;
 
 /**
  * Firestore accepts a revoked ID token until it expires, so firestore.rules compares `auth_time`

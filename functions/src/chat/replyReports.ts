@@ -1,10 +1,10 @@
-import { DAY_MS } from '../contracts/localDates.ts';
+import { MS_PER_DAY } from '../contracts/localDates.ts';
 import { createExpiryTimestamp, getReplyReports } from '../database.ts';
 import { readEnvironment } from '../environment.ts';
 import { defineUserOperation } from '../http/operations.ts';
 import { enforceRateLimit } from '../http/rateLimit.ts';
 
-const REPORT_LIFETIME_MS = 90 * DAY_MS;
+const REPORT_LIFETIME_MS = 90 * MS_PER_DAY;
 
 /** Stores the reason and the model, without the reporter's uid. */
 export const reportReply = defineUserOperation('reportReply', async ({ reason }, uid) => {

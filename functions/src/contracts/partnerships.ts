@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countDaysBetween, formatUtcDate, HOUR_MS } from './localDates.ts';
+import { countDaysBetween, formatUtcDate, MS_PER_HOUR } from './localDates.ts';
 import { dailyCountsSchema } from './partnerEvents.ts';
 import { instantSchema, localDateSchema } from './primitives.ts';
 
@@ -37,8 +37,8 @@ export function getPartnerUid(partnership: PartnershipDocument, ownUid: string):
 }
 
 /** Two days, and one hour for a daylight saving change. */
-const MAX_CHECK_IN_INTERVAL_MS = 49 * HOUR_MS;
-const MIN_UTC_OFFSET_MS = -12 * HOUR_MS;
+const MAX_CHECK_IN_INTERVAL_MS = 49 * MS_PER_HOUR;
+const MIN_UTC_OFFSET_MS = -12 * MS_PER_HOUR;
 
 /** The partner's time zone is not shared, so this is true if it is true in any time zone. */
 function canPartnerExtendStreak(streak: CheckInStreak, now: Date): boolean {

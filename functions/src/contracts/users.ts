@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { instantSchema } from './primitives.ts';
-
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 const EMAIL_ADDRESS_PATTERN = /\S@\S+\.\S/;
@@ -20,17 +18,18 @@ export const displayNameSchema = z
     'contactDetails',
   );
 
-export const aiConsentSchema = z.object({
-  granted: z.boolean(),
+export const providerNameSchema = z.string().min(1).max(100);
+
+export interface AiConsentDocument {
+  granted: boolean;
   /** Consent applies only while this equals `aiProviderName` from `getConfiguration`. */
-  providerName: z.string().min(1).max(100),
-  updatedAt: instantSchema,
-});
-export type AiConsentDocument = z.infer<typeof aiConsentSchema>;
+  providerName: string;
+  /** An ISO instant. */
+  updatedAt: string;
+}
 
 /** `users/{uid}`. firestore.rules validates the same fields for client writes. */
-const userDocumentSchema = z.object({
-  displayName: z.string().optional(),
-  aiConsent: aiConsentSchema.optional(),
-});
-export type UserDocument = z.infer<typeof userDocumentSchema>;
+export interface UserDocument {
+  displayName?: string;
+  aiConsent?: AiConsentDocument;
+}

@@ -1,6 +1,6 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
-import { HOUR_MS } from '../contracts/localDates.ts';
+import { MS_PER_HOUR } from '../contracts/localDates.ts';
 import { computeHmac } from '../cryptography.ts';
 import { deleteQueryResults, getRateLimits } from '../database.ts';
 import { readEnvironment } from '../environment.ts';
@@ -29,7 +29,7 @@ type RateLimitName = keyof ReturnType<typeof getHourlyLimits>;
  */
 export async function enforceRateLimit(name: RateLimitName, subject: string): Promise<void> {
   const nowMs = Date.now();
-  const windowEndMs = (Math.floor(nowMs / HOUR_MS) + 1) * HOUR_MS;
+  const windowEndMs = (Math.floor(nowMs / MS_PER_HOUR) + 1) * MS_PER_HOUR;
   const subjectHash = computeHmac(subject);
   const reference = getRateLimits().doc(`${subjectHash}_${name}_${windowEndMs}`);
 

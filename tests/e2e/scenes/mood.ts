@@ -1,20 +1,20 @@
 import { enterText, getControl, getText, pressControl } from '../support/app';
 import type { Scene } from '../support/scenes';
 
-async function fillCheckIn(page) {
+async function fillMoodEntry(page) {
   await pressControl(page, 'Low, 2 of 5');
   await pressControl(page, 'anxious', 'checkbox');
   await pressControl(page, 'tired', 'checkbox');
   await enterText(page, 'Note', 'Slept badly before the review.');
 }
 
-function createCheckInScene(name, controlName, expectedText): Scene {
+function createMoodEntryScene(name, controlName, expectedText): Scene {
   return {
     name,
     path: '/',
     data: 'months',
     prepare: async (page) => {
-      await fillCheckIn(page);
+      await fillMoodEntry(page);
       await pressControl(page, controlName);
       await getText(page, expectedText).waitFor();
     },
@@ -22,11 +22,11 @@ function createCheckInScene(name, controlName, expectedText): Scene {
 }
 
 export const scenes: Scene[] = [
-  { name: 'mood-check-in', path: '/', data: 'months', prepare: fillCheckIn },
-  createCheckInScene('mood-check-in-feelings', 'More…', 'How do you feel?'),
-  createCheckInScene('mood-check-in-date', /change date/, 'Which day?'),
-  createCheckInScene('mood-check-in-discard', 'Close', 'Leave without saving?'),
-  createCheckInScene('mood-saved', 'Save check-in', 'Thanks for checking in'),
+  { name: 'mood-check-in', path: '/', data: 'months', prepare: fillMoodEntry },
+  createMoodEntryScene('mood-check-in-feelings', 'More…', 'How do you feel?'),
+  createMoodEntryScene('mood-check-in-date', /change date/, 'Which day?'),
+  createMoodEntryScene('mood-check-in-discard', 'Close', 'Leave without saving?'),
+  createMoodEntryScene('mood-saved', 'Save check-in', 'Thanks for checking in'),
   { name: 'mood-tab-empty', path: '/mood' },
   { name: 'mood-tab', path: '/mood', data: 'months' },
   {

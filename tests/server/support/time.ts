@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { formatUtcDate, HOUR_MS, shiftDate } from '~/functions/src/contracts/localDates';
+import { formatUtcDate, MS_PER_HOUR, shiftDate } from '~/functions/src/contracts/localDates';
 
 const RATE_LIMIT_TEST_DURATION_MS = 30_000;
 const START_DATE = formatUtcDate(Date.now());
@@ -17,6 +17,6 @@ export function waitForNextSecond() {
 
 /** Rate limits reset on the hour. Waits for the reset if it would fall inside the test. */
 export async function waitForStableRateLimitWindow() {
-  const remainingMs = HOUR_MS - (Date.now() % HOUR_MS);
+  const remainingMs = MS_PER_HOUR - (Date.now() % MS_PER_HOUR);
   if (remainingMs < RATE_LIMIT_TEST_DURATION_MS) await sleep(remainingMs + 10);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { SectionHeader } from '~/components/common/SectionHeader';
-import { listRecentItems, type Partnership } from '~/domain/partnerships';
+import { listRecentFeedItems, type Partnership } from '~/domain/partnerships';
 
 import { FeedList } from './FeedList';
 import { PartnerCard } from './PartnerCard';
@@ -27,7 +27,7 @@ export function PartnerOverview({ partnerships }: { partnerships: readonly Partn
       <InlineNotice tone="success" icon={Lock} message={t('together.privacy')} />
       <SectionHeader title={t('together.feed.recent')} />
       <FeedList
-        items={listRecentItems(partnerships, RECENT_ITEM_COUNT)}
+        items={listRecentFeedItems(partnerships, RECENT_ITEM_COUNT)}
         isRecipientShown={partnerships.length > 1}
       />
     </>

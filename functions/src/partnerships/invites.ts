@@ -6,7 +6,7 @@ import {
   INVITE_VALIDITY_DAYS,
   MAX_PENDING_INVITES,
 } from '../contracts/invites.ts';
-import { DAY_MS } from '../contracts/localDates.ts';
+import { MS_PER_DAY } from '../contracts/localDates.ts';
 import { MAX_PARTNERS } from '../contracts/partnerships.ts';
 import { generateRandomCode } from '../cryptography.ts';
 import { createExpiryTimestamp, getInvites, getUsers } from '../database.ts';
@@ -17,7 +17,7 @@ import { parseDisplayName } from './displayNames.ts';
 import { queryActivePartnerships } from './partnerships.ts';
 
 /** Longer than the validity, so that a late invitee gets `inviteExpired`, not `inviteNotFound`. */
-const INVITE_RETENTION_MS = 30 * DAY_MS;
+const INVITE_RETENTION_MS = 30 * MS_PER_DAY;
 
 export function queryInvites(inviterUid: string) {
   return getInvites().where('inviterUid', '==', inviterUid);
@@ -42,7 +42,7 @@ export const createInvite = defineUserOperation('createInvite', async (_input, u
   const code = generateRandomCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
   const nowMs = Date.now();
   const createdAt = new Date(nowMs).toISOString();
-  const expiresAt = new Date(nowMs + INVITE_VALIDITY_DAYS * DAY_MS).toISOString();
+  const expiresAt = new Date(nowMs + INVITE_VALIDITY_DAYS * MS_PER_DAY).toISOString();
   await getFirestore().runTransaction(async (transaction) => {
     const pendingInvites = await transaction.get(queryPendingInvites(uid));
     if (pendingInvites.size >= MAX_PENDING_INVITES) throw new ApiError('inviteLimitReached');

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '~/components/common/InlineNotice';
 import type { RequestErrorCode } from '~/domain/requestErrors';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+
+import { InlineNotice } from './InlineNotice';
 
 interface RequestErrorNoticeProps {
   /** Nothing is rendered while it is undefined. */

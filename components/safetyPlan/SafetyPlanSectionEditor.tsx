@@ -11,16 +11,16 @@ import { ListRow } from '~/components/common/ListRow';
 import type { SafetyPlanItem, SafetyPlanSection } from '~/domain/safetyPlan';
 import type { SafetyPlanForm } from '~/hooks/useSafetyPlanForm';
 
-import { PlanItemForm } from './PlanItemForm';
+import { SafetyPlanItemForm } from './SafetyPlanItemForm';
 import { SECTION_BADGES } from './sectionBadges';
 
-interface PlanSectionEditorProps {
+interface SafetyPlanSectionEditorProps {
   section: SafetyPlanSection;
   items: SafetyPlanItem[];
   form: SafetyPlanForm;
 }
 
-export function PlanSectionEditor({ section, items, form }: PlanSectionEditorProps) {
+export function SafetyPlanSectionEditor({ section, items, form }: SafetyPlanSectionEditorProps) {
   const { t } = useTranslation();
   const content = t(`safetyPlan.sections.${section}`, { returnObjects: true });
   const ideas = 'ideas' in content ? Object.values(content.ideas) : [];
@@ -50,7 +50,7 @@ export function PlanSectionEditor({ section, items, form }: PlanSectionEditorPro
           ))}
         </ListGroup>
       )}
-      <PlanItemForm section={section} form={form} />
+      <SafetyPlanItemForm section={section} form={form} />
       {unusedIdeas.length > 0 && <GroupLabel title={t('safetyPlan.ideasTitle')} />}
       <View className="-mt-1 flex-row flex-wrap gap-x-2">
         {unusedIdeas.map((text) => (

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from '~/components/account/OfflineNotice';
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { InlineNotice } from '~/components/common/InlineNotice';
+import { OfflineNotice } from '~/components/common/OfflineNotice';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { PartnershipSync } from '~/hooks/usePartnershipSync';
 

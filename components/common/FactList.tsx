@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { RowContent } from '~/components/common/RowContent';
 import type { Tone } from '~/constants/theme';
+
+import { RowContent } from './RowContent';
 
 export interface Fact {
   icon: LucideIcon;

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FactList } from '~/components/account/FactList';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { Card } from '~/components/common/Card';
 import { EmptyState } from '~/components/common/EmptyState';
+import { FactList } from '~/components/common/FactList';
 import { Screen } from '~/components/common/Screen';
 import { useServices } from '~/context/ServicesContext';
 import { getOwnDisplayName } from '~/domain/partnerships';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { EmptyState } from '~/components/common/EmptyState';
 import { LoadingState } from '~/components/common/LoadingState';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { PartnershipSync } from '~/hooks/usePartnershipSync';
 

@@ -17,7 +17,7 @@ import { useToday } from '~/hooks/useToday';
 
 import { MemberCounts } from './MemberCounts';
 import { MemberSummary } from './MemberSummary';
-import { MessageSheet, type MessageKind } from './MessageSheet';
+import { PartnerEventSheet, type PartnerEventKind } from './PartnerEventSheet';
 import { formatCommitment } from './partnerLabels';
 
 interface PartnerCardProps {
@@ -29,7 +29,7 @@ interface PartnerCardProps {
 export function PartnerCard({ partnership, onOpen }: PartnerCardProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const [messageKind, setMessageKind] = useState<MessageKind>();
+  const [messageKind, setMessageKind] = useState<PartnerEventKind>();
   const { ownUid, partnerUid, members, commitments } = partnership;
   const isCheckedIn = members[ownUid]?.checkInStreak?.endDate === today;
   const proposal = commitments.find(
@@ -70,7 +70,7 @@ export function PartnerCard({ partnership, onOpen }: PartnerCardProps) {
         />
       </View>
       {messageKind && (
-        <MessageSheet
+        <PartnerEventSheet
           partnership={partnership}
           kind={messageKind}
           onClose={() => setMessageKind(undefined)}

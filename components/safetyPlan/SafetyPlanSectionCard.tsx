@@ -12,16 +12,16 @@ import type { SafetyPlanSection } from '~/domain/safetyPlan';
 import { useRecords } from '~/hooks/useCollection';
 import { safetyPlanItemStore } from '~/stores/safetyPlan';
 
-import { PlanItem } from './PlanItem';
+import { SafetyPlanItemRow } from './SafetyPlanItemRow';
 import { SECTION_BADGES } from './sectionBadges';
 
-interface PlanSectionCardProps {
+interface SafetyPlanSectionCardProps {
   section: SafetyPlanSection;
   /** Omitted for a section that is not a step. */
   stepNumber?: number;
 }
 
-export function PlanSectionCard({ section, stepNumber }: PlanSectionCardProps) {
+export function SafetyPlanSectionCard({ section, stepNumber }: SafetyPlanSectionCardProps) {
   const { t } = useTranslation();
   const items = useRecords(safetyPlanItemStore).filter((item) => item.section === section);
   const title = t(`safetyPlan.sections.${section}.title`);
@@ -44,7 +44,7 @@ export function PlanSectionCard({ section, stepNumber }: PlanSectionCardProps) {
         />
       </View>
       {items.map((item) => (
-        <PlanItem key={item.id} item={item} />
+        <SafetyPlanItemRow key={item.id} item={item} />
       ))}
       {items.length === 0 && (
         <AppText variant="secondary" color="textMuted">

@@ -13,7 +13,7 @@ import {
 import type { SafetyPlanForm } from '~/hooks/useSafetyPlanForm';
 import { safetyPlanItemStore } from '~/stores/safetyPlan';
 
-export function PlanItemForm({
+export function SafetyPlanItemForm({
   section,
   form,
 }: {

@@ -70,7 +70,7 @@ test('acceptance check 9: a partner sees the count of a shared habit rise, and n
   });
 });
 
-test('tick, untick and tick offline raise the count by 1 when the request is retried', async ({
+test('a completion, its removal and a second completion offline raise the count by 1 when the request is retried', async ({
   page,
   context,
 }) => {

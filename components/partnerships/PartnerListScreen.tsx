@@ -5,13 +5,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from '~/components/account/FactList';
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
+import { FactList } from '~/components/common/FactList';
 import { LinkRow } from '~/components/common/LinkRow';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { Screen } from '~/components/common/Screen';
 import { getOwnDisplayName } from '~/domain/partnerships';
 import { useInvites } from '~/hooks/useInvites';

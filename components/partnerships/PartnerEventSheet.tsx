@@ -29,17 +29,17 @@ const MESSAGES = {
   })),
 };
 
-export type MessageKind = keyof typeof MESSAGES;
-type Message = (typeof MESSAGES)[MessageKind][number];
+export type PartnerEventKind = keyof typeof MESSAGES;
+type Message = (typeof MESSAGES)[PartnerEventKind][number];
 
-interface MessageSheetProps {
+interface PartnerEventSheetProps {
   partnership: Partnership;
-  kind: MessageKind;
+  kind: PartnerEventKind;
   onClose(): void;
 }
 
 /** Sends one of the fixed check-ins or celebrations. */
-export function MessageSheet({ partnership, kind, onClose }: MessageSheetProps) {
+export function PartnerEventSheet({ partnership, kind, onClose }: PartnerEventSheetProps) {
   const { t } = useTranslation();
   const { functionClient } = useServices();
   const today = useToday();

@@ -1,8 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '~/components/common/InlineNotice';
 import { useIsOnline } from '~/hooks/useIsOnline';
+
+import { InlineNotice } from './InlineNotice';
 
 /** The "No connection" banner. It renders nothing while the phone is online. */
 export function OfflineNotice({ message }: { message: string }) {

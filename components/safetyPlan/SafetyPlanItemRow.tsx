@@ -6,7 +6,11 @@ import { CallButton } from '~/components/crisis/CallButton';
 import { SmsButton } from '~/components/crisis/SmsButton';
 import type { SafetyPlanItem } from '~/domain/safetyPlan';
 
-export function PlanItem({ item: { text, phoneNumber, section } }: { item: SafetyPlanItem }) {
+export function SafetyPlanItemRow({
+  item: { text, phoneNumber, section },
+}: {
+  item: SafetyPlanItem;
+}) {
   const { t } = useTranslation();
 
   if (section === 'reasons')

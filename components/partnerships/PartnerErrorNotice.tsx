@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorNotice } from '~/components/account/RequestErrorNotice';
 import { InlineNotice } from '~/components/common/InlineNotice';
+import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import type { RequestErrorCode } from '~/domain/requestErrors';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 

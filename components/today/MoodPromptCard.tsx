@@ -6,19 +6,19 @@ import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { Mascot } from '~/components/common/Mascot';
 import { PressableScale } from '~/components/common/PressableScale';
-import { describeScore } from '~/components/mood/moodLabels';
+import { describeMoodScore } from '~/components/mood/moodLabels';
 import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 import { MOOD_SCORES, type MoodScore } from '~/domain/mood';
 import { useDayPeriod, useToday } from '~/hooks/useToday';
 import { formatDate } from '~/utils/dateFormats';
 import { playSelectionHaptic } from '~/utils/haptics';
 
-function openCheckIn(score: MoodScore) {
+function openMoodEntryForm(score: MoodScore) {
   playSelectionHaptic();
   router.navigate({ pathname: '/mood/check-in', params: { score } });
 }
 
-export function CheckInCard() {
+export function MoodPromptCard() {
   const { t } = useTranslation();
   const today = useToday();
   const dayPeriod = useDayPeriod();
@@ -35,8 +35,8 @@ export function CheckInCard() {
         {MOOD_SCORES.map((score) => (
           <PressableScale
             key={score}
-            aria-label={describeScore(score)}
-            onPress={() => openCheckIn(score)}
+            aria-label={describeMoodScore(score)}
+            onPress={() => openMoodEntryForm(score)}
             className="flex-1 gap-1"
           >
             <View className="aspect-square items-center justify-center rounded-[18px] bg-onPrimary">

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { PressableScale } from '~/components/common/PressableScale';
-import { RowContent, type RowContentProps } from '~/components/common/RowContent';
+import { PressableScale } from './PressableScale';
+import { RowContent, type RowContentProps } from './RowContent';
 
 const MIN_TEXT_WIDTH = 84;
 /** An IconBadge and the gap after it. */

@@ -16,7 +16,9 @@ function areStoresLoaded(): boolean {
  * Calls the stable function `readStores` shortly after each focus, once every store is loaded. It
  * does not follow later writes, so it adds nothing to the cost of a save on another screen.
  */
-export function useFocusSnapshot<Snapshot>(readStores: () => Snapshot): Snapshot | undefined {
+export function useStoreSnapshotOnFocus<Snapshot>(
+  readStores: () => Snapshot,
+): Snapshot | undefined {
   const isFocused = useIsFocused();
   const isLoaded = useSyncExternalStore(subscribeToStores, areStoresLoaded);
   const [snapshot, setSnapshot] = useState<Snapshot>();

@@ -8,21 +8,21 @@ import { IconBadge } from '~/components/common/IconBadge';
 import { Sheet } from '~/components/common/Sheet';
 import { useServices } from '~/context/ServicesContext';
 
-export type HealthProblem = 'unavailable' | 'unreadable';
+export type HealthErrorCode = 'unavailable' | 'unreadable';
 
-interface HealthProblemSheetProps {
-  problem: HealthProblem;
+interface HealthErrorSheetProps {
+  errorCode: HealthErrorCode;
   onClose(): void;
 }
 
-export function HealthProblemSheet({ problem, onClose }: HealthProblemSheetProps) {
+export function HealthErrorSheet({ errorCode, onClose }: HealthErrorSheetProps) {
   const { t } = useTranslation();
   const { provider } = useServices().healthSource;
 
   return (
     <Sheet
       isOpen
-      title={t(`health.problems.${problem}.title`)}
+      title={t(`health.problems.${errorCode}.title`)}
       illustration={
         <View className="pb-3">
           <IconBadge icon={HeartPulse} size={64} />
@@ -32,7 +32,7 @@ export function HealthProblemSheet({ problem, onClose }: HealthProblemSheetProps
       onClose={onClose}
     >
       <AppText color="textMuted" className="text-center">
-        {t(`health.problems.${problem}.${provider}`)}
+        {t(`health.problems.${errorCode}.${provider}`)}
       </AppText>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Hash from 'lucide-react-native/icons/hash';
 import Lock from 'lucide-react-native/icons/lock';
 
-import type { Fact } from '~/components/account/FactList';
+import type { Fact } from '~/components/common/FactList';
 
 const FACT_BADGES = [
   { id: 'checkIns', icon: Hand, tone: 'primary' },

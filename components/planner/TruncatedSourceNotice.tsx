@@ -4,8 +4,8 @@ import { InlineNotice } from '~/components/common/InlineNotice';
 import type { PlanSource } from '~/hooks/usePlanSource';
 
 /** Renders only if the pre-filled title is shorter than the text of `source`. */
-export function ShortenedSourceNotice({ source }: { source: PlanSource | undefined }) {
+export function TruncatedSourceNotice({ source }: { source: PlanSource | undefined }) {
   const { t } = useTranslation();
 
-  return source?.isShortened ? <InlineNotice message={t('planner.shortenedSource')} /> : null;
+  return source?.isTruncated ? <InlineNotice message={t('planner.shortenedSource')} /> : null;
 }

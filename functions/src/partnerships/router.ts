@@ -6,7 +6,7 @@ import { cancelInvite, createInvite, listInvites } from './invites.ts';
 import { sendPartnerEvent } from './partnerEvents.ts';
 import { endPartnership } from './partnerships.ts';
 
-export const togetherRouter = createRouter([
+export const partnershipRouter = createRouter([
   setDisplayName,
   createInvite,
   listInvites,

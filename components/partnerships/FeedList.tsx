@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '~/components/common/ListGroup';
 import { RowContent } from '~/components/common/RowContent';
-import { joinDetails } from '~/components/planner/joinDetails';
 import type { FeedItem } from '~/domain/partnerships';
 import { useToday } from '~/hooks/useToday';
 import { formatRelativeDate, formatRelativeInstant } from '~/utils/dateFormats';
+import { joinDetails } from '~/utils/text';
 
 import { formatEventTitle } from './partnerLabels';
 import { EVENT_ICONS, EVENT_TONES } from './templateIcons';
