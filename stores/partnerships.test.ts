@@ -1,8 +1,8 @@
 import { createFakeServices } from '~/dev/fakes/createFakeServices';
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import {
   createEventDocument,
   createPartnershipDocument,
-  OWN_UID,
   PARTNER_UID,
   PARTNERSHIP_ID,
 } from '~/tests/support/partnerFactories';
@@ -15,7 +15,7 @@ import { recordSession } from './session';
 const DOCUMENTS = [createPartnershipDocument()];
 
 async function storeSharingPartnership() {
-  await storePartnerships(OWN_UID, DOCUMENTS, () => true);
+  await storePartnerships(FAKE_UID, DOCUMENTS, () => true);
   await setHabitPartnerships('walk', [PARTNERSHIP_ID]);
 }
 
@@ -26,7 +26,7 @@ it('keeps the toggles when the server document changes', async () => {
   const document = createPartnershipDocument();
   document.data.members[PARTNER_UID].displayName = 'Renamed';
 
-  await storePartnerships(OWN_UID, [document], () => true);
+  await storePartnerships(FAKE_UID, [document], () => true);
 
   expect(partnershipStore.getRecords()).toMatchObject([
     { partnerName: 'Renamed', sharedHabitIds: ['walk'] },
@@ -49,7 +49,7 @@ it('removes a partnership that was being inserted when the session ended', async
   const setItem = jest.spyOn(storage, 'setItem');
   const isSessionActive = () => setItem.mock.calls.length === 0;
 
-  await storePartnerships(OWN_UID, DOCUMENTS, isSessionActive);
+  await storePartnerships(FAKE_UID, DOCUMENTS, isSessionActive);
 
   expect(await storage.getAllKeys()).toEqual(['cirro/formatVersion']);
 });
@@ -58,7 +58,7 @@ it('stores no snapshot that arrives after a sign-out', async () => {
   await storeSharingPartnership();
   await recordSession(undefined);
 
-  await storePartnerships(OWN_UID, DOCUMENTS, () => false);
+  await storePartnerships(FAKE_UID, DOCUMENTS, () => false);
   await storeSubcollection(PARTNERSHIP_ID, { events: [createEventDocument('event1')] });
 
   expect(partnershipStore.getRecords()).toEqual([]);

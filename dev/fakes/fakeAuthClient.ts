@@ -3,8 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import { RequestError } from '~/domain/requestErrors';
 import type { AuthClient, AuthState, AuthUser } from '~/services/authClient';
 
+export const FAKE_UID = 'fakeUid';
+
 const FAKE_USER: AuthUser = {
-  uid: 'fakeUid',
+  uid: FAKE_UID,
   email: 'user@example.com',
   phoneNumber: null,
   isEmailVerified: true,

@@ -10,7 +10,7 @@ import {
   createUser,
 } from '~/tests/server/support/users';
 
-import { addVirtualAuthenticator, signInAsNewUser, submitLogin } from './support/account';
+import { addVirtualAuthenticator, signInAs, signInAsNewUser, submitLogin } from './support/account';
 import { enterText, expect, getControl, getText, openApp, pressControl, test } from './support/app';
 
 const AUTH_EMULATOR_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`;
@@ -32,10 +32,9 @@ function getAccountCard(page, identifier) {
   return getControl(page, `Your account ${identifier}`);
 }
 
-test('signs up, verifies the address, then adds, uses and removes a passkey', async ({ page }) => {
+test('offers passkeys to a new account once its address is verified', async ({ page }) => {
   const email = createUniqueEmail();
   await openSignIn(page);
-  await addVirtualAuthenticator(page);
   await pressControl(page, /Create an account/);
   await submitLogin(page, { email, password: randomUUID() }, 'Create account');
 
@@ -44,15 +43,37 @@ test('signs up, verifies the address, then adds, uses and removes a passkey', as
   await getControl(page, 'Send it again').waitFor();
   await fetch(await readEmailLink(email));
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(getControl(page, /^Add a passkey/)).toBeEnabled();
+});
+
+/** Leaves `page` on the account page of a new user who has a passkey. */
+async function addPasskey(page) {
+  const user = await createUser();
+  await adminAuth.updateUser(user.uid, { emailVerified: true });
+  await openApp(page, '/you');
+  await addVirtualAuthenticator(page);
+  await signInAs(page, user);
+  await getAccountCard(page, user.email).click();
   await pressControl(page, /^Add a passkey/);
   await getControl(page, /^Remove passkey/).waitFor();
+  return user;
+}
+
+test('signs in with a passkey', async ({ page }) => {
+  const { email } = await addPasskey(page);
 
   await pressControl(page, 'Sign out');
   await pressControl(page.getByRole('dialog'), 'Sign out');
   await pressControl(page, /^No account/);
   await pressControl(page, 'Continue with Passkey');
 
-  await getAccountCard(page, email).click();
+  await expect(getAccountCard(page, email)).toBeVisible();
+});
+
+test('removes a passkey', async ({ page }) => {
+  await addPasskey(page);
+
   await pressControl(page, /^Remove passkey/);
   await pressControl(page, 'Remove');
   await expect(getText(page, 'Passkey')).toBeHidden();

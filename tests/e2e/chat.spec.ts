@@ -97,7 +97,7 @@ test('consent that names another provider is asked for again', async ({ page }) 
   expect(await readProviderBodies(message)).toHaveLength(1);
 });
 
-test('a long thread opens at its end and follows a reply', async ({ page }) => {
+test('a long thread keeps its last reply in view', async ({ page }) => {
   await openApp(page, '/talk', 'month');
   await signInAsNewUser(page);
   await getText(page, 'Before the review').first().click();

@@ -97,7 +97,7 @@ test('a completion, its removal and a second completion offline raise the count 
   expect(await readCollection(`${partnershipPath}/events`)).toMatchObject([{ count: 1 }]);
 });
 
-test('two clients form a partnership through the invite link, and end it', async ({
+test('two clients form a partnership through the invite link', async ({
   page,
   context,
   partnerPage,
@@ -119,6 +119,16 @@ test('two clients form a partnership through the invite link, and end it', async
   await enterText(partnerPage, 'Name your partners see', 'Partner B');
   await pressControl(partnerPage, 'Accept invitation');
   await pressControl(partnerPage, 'Go to Together');
+
+  await expect(getControl(partnerPage, /^Partner A/)).toBeVisible();
+  await expect(getControl(page, /^Partner B/)).toBeVisible();
+});
+
+test('an open partnership closes when the partner ends it', async ({ page, partnerPage }) => {
+  await openApp(page, '/together');
+  const { invitee } = await signInWithPartner(page);
+  await openApp(partnerPage, '/together');
+  await signInAs(partnerPage, invitee);
   await pressControl(partnerPage, /^Partner A/);
   await pressControl(page, /^Partner B/);
 

@@ -1,11 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { RequestError } from '~/domain/requestErrors';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { profileStore } from '~/stores/profile';
-import { FAKE_UID, renderSignedIn, runAction } from '~/tests/support/chatScreen';
+import { renderSignedIn } from '~/tests/support/chatScreen';
 import { createMoodEntry } from '~/tests/support/moodFactories';
-import { enterText, pressControl, renderApp } from '~/tests/support/renderApp';
+import { enterText, pressControl, renderApp, runAction } from '~/tests/support/renderApp';
 
 it('starts no session and calls no function when an anonymous user opens Talk', async () => {
   const { services } = await renderApp({ path: '/talk' });

@@ -1,18 +1,14 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { RequestError } from '~/domain/requestErrors';
 import { aiConsentStore, revokedAccountStore } from '~/stores/aiConsent';
 import { moodEntryStore } from '~/stores/moodEntries';
-import {
-  completeReply,
-  FAKE_UID,
-  renderSignedIn,
-  runAction,
-  sendMessage,
-} from '~/tests/support/chatScreen';
+import { completeReply, renderSignedIn, sendMessage } from '~/tests/support/chatScreen';
 import { createMoodEntry } from '~/tests/support/moodFactories';
-import { pressControl, renderApp } from '~/tests/support/renderApp';
+import { pressControl, renderApp, runAction } from '~/tests/support/renderApp';
+import { rejectAllWrites } from '~/tests/support/storageFailures';
 
 const CONSENT_SWITCH = /^Let Talk use AI/;
 
@@ -57,9 +53,7 @@ describe('consent', () => {
 
   it('blocks sends after a revocation that cannot be stored', async () => {
     const { services } = await renderSignedIn();
-    const setItem = jest
-      .spyOn(services.storage, 'setItem')
-      .mockRejectedValue(new Error('disk full'));
+    const setItem = rejectAllWrites(services.storage);
     await toggleSetting(CONSENT_SWITCH);
     setItem.mockRestore();
 

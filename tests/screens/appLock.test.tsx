@@ -33,7 +33,7 @@ describe('the setting', () => {
     ['cancelled', false],
     ['failed', false],
     ['noPasscode', false],
-  ])('after the result %s, has isEnabled: %s', async (result, isEnabled) => {
+  ])('after the result %s, sets isEnabled to %s', async (result, isEnabled) => {
     const { services } = await renderApp({ path: '/you' });
     services.deviceLock.result = result;
 
@@ -102,7 +102,7 @@ describe('while locked', () => {
     ['cancelled', true],
     ['failed', true],
     ['noPasscode', false],
-  ])('after the result %s, has isLocked: %s', async (result, expectedValue) => {
+  ])('after the result %s, sets isLocked to %s', async (result, expectedValue) => {
     const { services } = await renderLockedApp();
     services.deviceLock.result = result;
 
@@ -129,13 +129,16 @@ describe('after unlocking', () => {
     [60_000, 'background', true],
     [-60_000, 'background', true],
     [60_000, 'inactive', false],
-  ])('after %i ms in the state %s, has isLocked: %s', async (durationMs, state, expectedValue) => {
-    await renderUnlockedApp();
+  ])(
+    'after %i ms in the state %s, sets isLocked to %s',
+    async (durationMs, state, expectedValue) => {
+      await renderUnlockedApp();
 
-    await leaveApp(durationMs, state);
+      await leaveApp(durationMs, state);
 
-    expect(isLocked()).toBe(expectedValue);
-  });
+      expect(isLocked()).toBe(expectedValue);
+    },
+  );
 
   it('hides the content in the background', async () => {
     await renderUnlockedApp('/mood/check-in');

@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { assessmentResultStore } from '~/stores/assessmentResults';
 import { createAssessmentResult } from '~/tests/support/reflectionFactories';
 import { pressControl, renderApp } from '~/tests/support/renderApp';
+import { rejectWrite, rejectAllWrites } from '~/tests/support/storageFailures';
 
 const seedResults =
   (...overrides) =>
@@ -30,7 +31,7 @@ describe('a positive answer to PHQ-9 item 9', () => {
 
   it('opens Crisis when the write rejects', async () => {
     const { services } = await openSelfHarmItem();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    rejectAllWrites(services.storage);
 
     await pressControl('Several days', 'radio');
 
@@ -39,7 +40,7 @@ describe('a positive answer to PHQ-9 item 9', () => {
 
   it('is saved by a retry on the result after the write rejects', async () => {
     const { services } = await openSelfHarmItem();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    rejectWrite(services.storage);
 
     await pressControl('Several days', 'radio');
     await pressControl('Close');

@@ -6,20 +6,16 @@ import {
   createChatMessages,
   createChatThread,
 } from '~/tests/support/chatFactories';
-import {
-  completeReply,
-  failReply,
-  renderSignedIn,
-  runAction,
-  sendMessage,
-} from '~/tests/support/chatScreen';
+import { completeReply, failReply, renderSignedIn, sendMessage } from '~/tests/support/chatScreen';
 import {
   advanceTime,
   enterText,
   pressControl,
   renderApp,
+  runAction,
   setAppState,
 } from '~/tests/support/renderApp';
+import { rejectWrite } from '~/tests/support/storageFailures';
 
 const CRISIS_BANNER = 'You don’t have to face this alone';
 
@@ -74,7 +70,7 @@ describe('sending', () => {
 
   it('keeps the text in the composer and sends nothing when the write rejects', async () => {
     const { services } = await renderSignedIn();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    rejectWrite(services.storage);
 
     await sendMessage('Hello');
 

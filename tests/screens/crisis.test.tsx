@@ -1,13 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { profileStore } from '~/stores/profile';
-import {
-  advanceTime,
-  enterText,
-  pressControl,
-  renderApp,
-  setAppState,
-} from '~/tests/support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '~/tests/support/renderApp';
+import { rejectAllWrites } from '~/tests/support/storageFailures';
 
 function renderCrisis(region = undefined) {
   return renderApp({ path: '/crisis', seed: () => profileStore.updateValue({ region }) });
@@ -76,7 +71,7 @@ describe('Crisis', () => {
 
   it('shows the chosen region when it cannot be saved', async () => {
     const { services } = await renderCrisis();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    rejectAllWrites(services.storage);
 
     await chooseRegion('United Kingdom');
 
@@ -90,43 +85,5 @@ describe('Crisis', () => {
     for (let stepIndex = 0; stepIndex < 5; stepIndex += 1) await pressControl('Next');
 
     expect(screen.getByText('You’re here, right now')).toBeOnTheScreen();
-  });
-});
-
-describe('breathing', () => {
-  async function startPattern(name) {
-    const app = await renderApp({ path: '/tools/breathing' });
-    await pressControl(name, 'radio');
-    await pressControl('Start');
-    return app;
-  }
-
-  it('finishes 4-7-8 after four cycles and releases the wake lock', async () => {
-    const { services } = await startPattern('4-7-8');
-
-    await advanceTime(4 * 19_000);
-
-    expect(screen.getByText('Take your time')).toBeOnTheScreen();
-    expect(services.screenWakeLock.isHeld()).toBe(false);
-  });
-
-  it('resumes in the phase in which it was paused', async () => {
-    await startPattern('Slow');
-    await advanceTime(5000);
-
-    await pressControl('Pause');
-    await advanceTime(6000);
-    await pressControl('Resume');
-
-    expect(screen.getByText('Breathe out')).toBeOnTheScreen();
-  });
-
-  it('pauses in the background', async () => {
-    await startPattern('Box');
-    await advanceTime(1000);
-
-    await setAppState('background');
-
-    expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { createFakeFile } from '~/dev/fakes/fakeFilePicker';
 import { enqueueBulkOperation } from '~/stores/bulkOperations';
 import { goalStore } from '~/stores/goals';
@@ -15,7 +16,7 @@ const GOAL = createGoal({ attachments: ['photo.jpg'], reminderAt: '15:00' });
 async function seedPhone({ photoStore, pushGateway, authClient }) {
   pushGateway.permission = 'granted';
   authClient.setUser();
-  await recordSession('fakeUid');
+  await recordSession(FAKE_UID);
   await photoStore.writeBase64('photo.jpg', '/9j/AAAA');
   await goalStore.merge([GOAL]);
 }

@@ -14,6 +14,7 @@ import {
   renderApp,
   setAppState,
 } from '~/tests/support/renderApp';
+import { rejectWrite } from '~/tests/support/storageFailures';
 
 // Jest cannot run the page in the web view, so these tests call the props that the page calls.
 const getEditorProps = () => screen.UNSAFE_getByType(RichTextEditor).props;
@@ -102,7 +103,7 @@ describe('autosave', () => {
 describe('a rejected write', () => {
   async function changeBodyWithRejectedWrite() {
     const { services } = await openNewEntry();
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    rejectWrite(services.storage);
     changeBody('<p>Keep this.</p>');
   }
 

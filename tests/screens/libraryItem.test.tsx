@@ -8,6 +8,7 @@ import {
   setLibraryBookmark,
 } from '~/stores/library';
 import { advanceTime, enterText, pressControl, renderApp } from '~/tests/support/renderApp';
+import { rejectWrite } from '~/tests/support/storageFailures';
 
 const BOOK_ID = 'book-tiny-habits';
 const BOOK_PATH = `/library/${BOOK_ID}`;
@@ -106,7 +107,7 @@ describe('library note', () => {
 
   it('is saved by a retry after a failed write', async () => {
     const { services } = await renderApp({ path: BOOK_PATH });
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    rejectWrite(services.storage);
 
     await enterNote('Keep this');
     await pressControl('Try again');

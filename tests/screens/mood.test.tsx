@@ -4,6 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { createMoodEntry } from '~/tests/support/moodFactories';
 import { advanceTime, enterText, pressControl, renderApp } from '~/tests/support/renderApp';
+import { rejectAllWrites } from '~/tests/support/storageFailures';
 
 const seedEntry = (overrides) => () => moodEntryStore.save(createMoodEntry(overrides));
 
@@ -38,7 +39,7 @@ describe('check-in', () => {
 
   it('keeps the note in the form and adds no entry when the write rejects', async () => {
     const { services } = await renderApp({ path: '/mood/check-in' });
-    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    rejectAllWrites(services.storage);
 
     enterText('Note', 'Slept badly');
     await pressControl('Save check-in');

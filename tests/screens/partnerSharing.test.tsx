@@ -2,7 +2,6 @@ import * as habitProgressHook from '~/hooks/useHabitProgress';
 import { habitLogStore, habitStore } from '~/stores/habits';
 import { setHabitShared } from '~/stores/habitSharing';
 import { partnershipStore } from '~/stores/partnerships';
-import { runAction } from '~/tests/support/chatScreen';
 import { createPartnershipDocument, PARTNERSHIP_ID } from '~/tests/support/partnerFactories';
 import {
   createFailingHandler,
@@ -10,7 +9,7 @@ import {
   renderWithPartners,
 } from '~/tests/support/partnerScreen';
 import { createHabit, createHabitLogs } from '~/tests/support/planningFactories';
-import { advanceTime, pressControl, renderApp } from '~/tests/support/renderApp';
+import { advanceTime, pressControl, renderApp, runAction } from '~/tests/support/renderApp';
 
 const listCounts = (services) =>
   listRequests(services, 'sendPartnerEvent').map(({ count }) => count);
@@ -108,16 +107,19 @@ describe('the queue', () => {
     ['partnershipNotFound', [1]],
     ['commitmentNotFound', [1]],
     ['dateOutOfRange', [1]],
-  ])('is empty after a failure with %s and the requests %j', async (errorCode, expectedCounts) => {
-    const handlers = { sendPartnerEvent: createFailingHandler(errorCode, 1) };
-    const { services } = await renderWithHabit({ handlers });
+  ])(
+    'after a failure with %s, sends the counts %j and empties the queue',
+    async (errorCode, expectedCounts) => {
+      const handlers = { sendPartnerEvent: createFailingHandler(errorCode, 1) };
+      const { services } = await renderWithHabit({ handlers });
 
-    await toggleCompletion();
-    await advanceTime(10_000);
+      await toggleCompletion();
+      await advanceTime(10_000);
 
-    expect(listCounts(services)).toEqual(expectedCounts);
-    expect(partnershipStore.getRecords().flatMap(({ queuedCounts }) => queuedCounts)).toEqual([]);
-  });
+      expect(listCounts(services)).toEqual(expectedCounts);
+      expect(partnershipStore.getRecords().flatMap(({ queuedCounts }) => queuedCounts)).toEqual([]);
+    },
+  );
 
   it('is removed with all partner data when the session ends', async () => {
     const { services } = await renderWithHabit({ isOnline: false });

@@ -1,12 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { habitStore, toggleHabitLog } from '~/stores/habits';
-import { runAction } from '~/tests/support/chatScreen';
 import {
   createCommitmentDocument,
   createEventDocument,
   createPartnershipDocument,
-  OWN_UID,
   PARTNER_UID,
   PARTNERSHIP_ID,
 } from '~/tests/support/partnerFactories';
@@ -16,7 +15,7 @@ import {
   renderWithPartners,
 } from '~/tests/support/partnerScreen';
 import { createHabit } from '~/tests/support/planningFactories';
-import { advanceTime, pressControl, renderApp } from '~/tests/support/renderApp';
+import { advanceTime, pressControl, renderApp, runAction } from '~/tests/support/renderApp';
 
 const TODAY = '2026-06-04';
 const DETAIL_PATH = `/together/${PARTNERSHIP_ID}`;
@@ -113,7 +112,7 @@ describe("a partner's page", () => {
 
 describe('commitments', () => {
   const dailyCounts = {
-    [OWN_UID]: { '2026-05-31': 1, '2026-06-01': 1, [TODAY]: 3 },
+    [FAKE_UID]: { '2026-05-31': 1, '2026-06-01': 1, [TODAY]: 3 },
     [PARTNER_UID]: { [TODAY]: 2 },
   };
 
@@ -145,7 +144,7 @@ describe('commitments', () => {
   it.each([
     ['Accept', 'acceptCommitment', PARTNER_UID],
     ['Decline', 'endCommitment', PARTNER_UID],
-    ['Withdraw proposal', 'endCommitment', OWN_UID],
+    ['Withdraw proposal', 'endCommitment', FAKE_UID],
   ])('responds to "%s" with %s', async (label, functionName, proposerUid) => {
     const commitments = [createCommitmentDocument({ status: 'proposed', proposerUid })];
     const { services } = await renderWithPartners({ path: DETAIL_PATH, commitments });

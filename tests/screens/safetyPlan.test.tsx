@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { safetyPlanItemStore } from '~/stores/safetyPlan';
 import { enterText, pressControl, renderApp } from '~/tests/support/renderApp';
+import { rejectAllWrites } from '~/tests/support/storageFailures';
 
 const CONTACT = {
   id: 'contact',
@@ -20,7 +21,7 @@ async function openContactEditor() {
   await pressControl(/My sister/);
 }
 
-it('leads from Crisis through six steps and the reasons, and saves text that was not added', async () => {
+it('leads from Crisis through six steps and the reasons', async () => {
   await renderApp({ path: '/crisis' });
   await pressControl(/My safety plan/);
   await pressControl('Make my plan');
@@ -28,14 +29,21 @@ it('leads from Crisis through six steps and the reasons, and saves text that was
   await pressControl('I can’t sleep');
   await pressControl('Next');
   for (let stepNumber = 2; stepNumber <= 6; stepNumber += 1) await pressControl('Skip');
-  enterText('Something that matters to me', 'Spring');
   await pressControl('Done');
 
   expect(screen).toHavePathname('/tools/safety-plan');
   expect(safetyPlanItemStore.getRecords()).toMatchObject([
     { section: 'warningSigns', text: 'I can’t sleep' },
-    { section: 'reasons', text: 'Spring' },
   ]);
+});
+
+it('saves text that was typed but not added', async () => {
+  await renderApp({ path: '/tools/safety-plan/edit?section=reasons' });
+
+  enterText('Something that matters to me', 'Spring');
+  await pressControl('Done');
+
+  expect(safetyPlanItemStore.getRecords()).toMatchObject([{ section: 'reasons', text: 'Spring' }]);
 });
 
 it.each([
@@ -52,7 +60,7 @@ it.each([
 
 it('stays on the step with its text when the write rejects', async () => {
   const { services } = await renderApp({ path: '/tools/safety-plan/edit' });
-  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+  rejectAllWrites(services.storage);
 
   enterText('A sign I notice', 'Pacing');
   await pressControl('Next');

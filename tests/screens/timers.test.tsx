@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { focusSessionStore } from '~/stores/focusSessions';
 import { advanceTime, pressControl, renderApp, setAppState } from '~/tests/support/renderApp';
+import { rejectWrite } from '~/tests/support/storageFailures';
 import { MS_PER_MINUTE } from '~/utils/dates';
 
 async function startTimer(toolName) {
@@ -44,7 +45,7 @@ describe('focus', () => {
 
   it('logs the session on the next foreground after its write rejects', async () => {
     const { services } = await startTimer(/Focus/);
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    rejectWrite(services.storage);
 
     await suspendApp(30);
     await suspendApp(1);

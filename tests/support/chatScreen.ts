@@ -1,10 +1,7 @@
-import { act } from 'expo-router/testing-library';
-
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { updateAiConsent } from '~/stores/aiConsent';
 
-import { advanceTime, enterText, pressControl, renderApp } from './renderApp';
-
-export const FAKE_UID = 'fakeUid';
+import { enterText, pressControl, renderApp, runAction } from './renderApp';
 
 /** Starts the app signed in. `categories` are the context categories that are on. */
 export function renderSignedIn({
@@ -28,12 +25,6 @@ export function renderSignedIn({
       await seed?.(services);
     },
   });
-}
-
-/** Runs `action`, which drives a fake or the router, and waits for its effects. */
-export async function runAction(action) {
-  await act(async () => void action());
-  await advanceTime();
 }
 
 export async function sendMessage(text) {

@@ -1,7 +1,6 @@
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { buildPartnership } from '~/domain/partnerships';
 
-/** The uid that the fake AuthClient signs in. */
-export const OWN_UID = 'fakeUid';
 export const PARTNER_UID = 'uidB';
 export const PARTNERSHIP_ID = 'partnershipB';
 
@@ -14,12 +13,12 @@ export function createPartnershipDocument(suffix = 'B', checkInStreak = null) {
     id: `partnership${suffix}`,
     data: {
       status: 'active',
-      memberUids: [OWN_UID, partnerUid],
+      memberUids: [FAKE_UID, partnerUid],
       members: {
-        [OWN_UID]: { displayName: 'Partner A', checkInStreak },
+        [FAKE_UID]: { displayName: 'Partner A', checkInStreak },
         [partnerUid]: { displayName: `Partner ${suffix}`, checkInStreak },
       },
-      dailyCounts: { [OWN_UID]: {}, [partnerUid]: {} },
+      dailyCounts: { [FAKE_UID]: {}, [partnerUid]: {} },
       createdAt: CREATED_AT,
     },
   };
@@ -59,7 +58,7 @@ export function createEventDocument(id, overrides = {}) {
 export function createStoredPartnership() {
   const { id, data } = createCommitmentDocument();
   return {
-    ...buildPartnership(createPartnershipDocument(), OWN_UID),
+    ...buildPartnership(createPartnershipDocument(), FAKE_UID),
     commitments: [{ id, ...data }],
   };
 }

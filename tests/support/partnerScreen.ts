@@ -1,7 +1,8 @@
+import { FAKE_UID } from '~/dev/fakes/fakeAuthClient';
 import { RequestError } from '~/domain/requestErrors';
 import { storePartnerships } from '~/stores/partnerships';
 
-import { createPartnershipDocument, OWN_UID, PARTNERSHIP_ID } from './partnerFactories';
+import { createPartnershipDocument, PARTNERSHIP_ID } from './partnerFactories';
 import { renderApp } from './renderApp';
 
 /** Starts the app signed in, with `partnerships` both on the fake server and in storage. */
@@ -16,7 +17,7 @@ export function renderWithPartners({
   return renderApp({
     path,
     seed: async (services) => {
-      services.authClient.setUser({ uid: OWN_UID });
+      services.authClient.setUser({ uid: FAKE_UID });
       services.partnerClient.server.setState({
         partnerships,
         commitments: { [PARTNERSHIP_ID]: commitments },
@@ -28,7 +29,7 @@ export function renderWithPartners({
         sendPartnerEvent: () => ({}),
         ...handlers,
       });
-      await storePartnerships(OWN_UID, partnerships, () => true);
+      await storePartnerships(FAKE_UID, partnerships, () => true);
       await seed?.(services);
     },
   });

@@ -63,3 +63,9 @@ export async function pressControl(name, role = 'button') {
 export function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
+
+/** Runs `action`, which drives a fake or the router, and waits for its effects. */
+export async function runAction(action) {
+  await act(async () => void action());
+  await advanceTime();
+}

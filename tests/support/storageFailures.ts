@@ -7,3 +7,8 @@ export function rejectWrite(storage, writeIndex = 0) {
       ? Promise.reject(new Error('Storage is full'))
       : setItem(key, value);
 }
+
+/** Returns the spy, whose `mockRestore` ends the failures. */
+export function rejectAllWrites(storage) {
+  return jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Storage is full'));
+}
