@@ -4,6 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { personalBestStore } from '~/stores/personalBests';
 import { advanceTime, pressControl, renderApp } from '~/tests/support/renderApp';
 
+// Without shuffling, memory level 1 is dealt as moon, umbrella, leaf, moon, umbrella, leaf.
+jest.mock('es-toolkit/array/shuffle', () => ({ shuffle: (items) => items }));
+
 describe('memory game', () => {
   async function playCards(...cardNumbers) {
     await renderApp({ path: '/tools/games/memory' });

@@ -4,9 +4,6 @@ import { journalEntryStore } from '~/stores/journalEntries';
 import { createJournalEntry } from '~/tests/support/reflectionFactories';
 import { pressControl, renderApp } from '~/tests/support/renderApp';
 
-// Without shuffling, memory level 1 is dealt as moon, umbrella, leaf, moon, umbrella, leaf.
-jest.mock('es-toolkit/array/shuffle', () => ({ shuffle: (items) => items }));
-
 describe('Tools tab', () => {
   it.each([
     ['Breathe', '/tools/breathing'],
