@@ -108,7 +108,7 @@ export const SHADOWS = {
 
 export const PAGE_GUTTER = 20;
 export const ANIMATION_DURATION_MS = 200;
-/** Text scale limit in headers, the tab bar and calendars, which cannot wrap or scroll. */
+/** Text scale limit in headers, footers and rows of controls, which cannot wrap or scroll. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 /** Bottom padding that clears a floating action or the raised centre tab. */
 export const FLOATING_CLEARANCE = 96;

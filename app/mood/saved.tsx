@@ -10,11 +10,13 @@ import { Screen } from '~/components/common/Screen';
 import { MoodRangeSection } from '~/components/mood/MoodRangeSection';
 import { NextSteps } from '~/components/mood/NextSteps';
 import { useIsLoaded, useRecord } from '~/hooks/useCollection';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { moodEntryStore } from '~/stores/moodEntries';
 import { navigateBack } from '~/utils/navigation';
 
 export default function MoodSavedRoute() {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const entry = useRecord(moodEntryStore, id);
   const isLoaded = useIsLoaded(moodEntryStore);
@@ -27,7 +29,7 @@ export default function MoodSavedRoute() {
       footer={<Button label={t('common.done')} variant="outlined" onPress={navigateBack} />}
     >
       <View className="flex-row items-center gap-3">
-        <Mascot expression={entry.score <= 3 ? 'resting' : 'default'} size={84} />
+        {!isTextLarge && <Mascot expression={entry.score <= 3 ? 'resting' : 'default'} size={84} />}
         <View className="flex-1">
           <AppText role="heading" variant="heading">
             {t('mood.saved.title')}

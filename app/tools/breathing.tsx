@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from '~/components/common/Button';
 import { NightScreen } from '~/components/common/NightScreen';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { BreathingPacer } from '~/components/tools/BreathingPacer';
+import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 import {
   BREATHING_PATTERN_IDS,
   BREATHING_PATTERNS,
@@ -53,7 +54,12 @@ export default function BreathingRoute() {
       title={t('breathing.title')}
       footer={
         <>
-          <AppText variant="secondary" color="lavender" className="text-center">
+          <AppText
+            variant="secondary"
+            color="lavender"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            className="text-center"
+          >
             {isInProgress
               ? t('breathing.round', { number: position.cycleIndex + 1, total: cycleCount })
               : t('breathing.caution')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/components/common/AppText';
 import { TimerScreen } from '~/components/timers/TimerScreen';
+import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 
 export default function MeditationRoute() {
   const { t } = useTranslation();
@@ -10,7 +11,12 @@ export default function MeditationRoute() {
     <TimerScreen
       kind="meditation"
       footerAccessory={
-        <AppText variant="secondary" color="lavender" className="text-center">
+        <AppText
+          variant="secondary"
+          color="lavender"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          className="text-center"
+        >
           {t('timers.meditation.bellNote')}
         </AppText>
       }

@@ -14,12 +14,14 @@ import { AiDisclaimer } from './AiDisclaimer';
 import { STARTERS } from './starters';
 
 const MIN_CARD_WIDTH = 168;
+/** Leaves the edge of the next card visible at 320 pt. */
+const MAX_CARD_WIDTH = 272;
 const CARD_GAP = 10;
 
 export function ConversationStarters() {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const cardWidth = MIN_CARD_WIDTH * Math.max(1, fontScale);
+  const cardWidth = Math.min(MIN_CARD_WIDTH * Math.max(1, fontScale), MAX_CARD_WIDTH);
   const hasTwoColumns = 2 * (cardWidth + PAGE_GUTTER) + CARD_GAP <= width;
 
   const cards = STARTERS.map(({ id, icon, tone }) => (

@@ -8,8 +8,9 @@ import { AppIcon } from '~/components/common/AppIcon';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { InlineNotice } from '~/components/common/InlineNotice';
-import { NIGHT_GRADIENT } from '~/constants/theme';
+import { MAX_CHROME_FONT_SCALE, NIGHT_GRADIENT } from '~/constants/theme';
 import type { DictationStatus } from '~/hooks/useDictation';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { useOpenSettingsAction } from '~/hooks/useOpenSettingsAction';
 
 const PULSE = {
@@ -23,6 +24,7 @@ export function DictationPanel({ status, onStop }: { status: DictationStatus; on
   const { t } = useTranslation();
   const openSettingsAction = useOpenSettingsAction();
   const isMotionReduced = useReducedMotion();
+  const isTextLarge = useIsTextLarge();
 
   if (status === 'idle') return null;
   if (status !== 'listening') {
@@ -37,18 +39,20 @@ export function DictationPanel({ status, onStop }: { status: DictationStatus; on
   return (
     <View className="flex-row items-center gap-3 overflow-hidden rounded-3xl p-3">
       <LinearGradient colors={NIGHT_GRADIENT} style={StyleSheet.absoluteFill} />
-      <Animated.View style={isMotionReduced ? undefined : PULSE}>
-        <View className="rounded-full bg-highlight p-2">
-          <View className="rounded-full bg-lavender p-2.5">
-            <AppIcon icon={Mic} color="onMood" />
+      {!isTextLarge && (
+        <Animated.View style={isMotionReduced ? undefined : PULSE}>
+          <View className="rounded-full bg-highlight p-2">
+            <View className="rounded-full bg-lavender p-2.5">
+              <AppIcon icon={Mic} color="onMood" />
+            </View>
           </View>
-        </View>
-      </Animated.View>
+        </Animated.View>
+      )}
       <View className="flex-1">
-        <AppText font="medium" color="onPrimary">
+        <AppText font="medium" color="onPrimary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {t('chat.dictation.listening')}
         </AppText>
-        <AppText variant="secondary" color="lavender">
+        <AppText variant="secondary" color="lavender" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {t('chat.dictation.privacy')}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { SHADOWS } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -45,6 +46,7 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { className: variantClassName, color } = VARIANTS[variant];
 
   return (
@@ -57,7 +59,7 @@ export function Button({
       style={variant === 'floating' ? SHADOWS.primary : undefined}
     >
       {isPending && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
-      {!isPending && icon && <AppIcon icon={icon} color={color} />}
+      {!isPending && !isTextLarge && icon && <AppIcon icon={icon} color={color} />}
       <AppText variant="button" color={color} className="shrink text-center">
         {label}
       </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { TONES, type Tone } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function InlineNotice({
   action,
 }: InlineNoticeProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { foreground, background } = TONES[tone];
 
   return (
@@ -34,7 +36,7 @@ export function InlineNotice({
       className={`flex-row gap-3 rounded-2xl px-4 pt-3.5 ${action ? 'pb-1' : 'pb-3.5'}`}
       style={{ backgroundColor: colors[background] }}
     >
-      <AppIcon icon={icon} color={foreground} />
+      {!isTextLarge && <AppIcon icon={icon} color={foreground} />}
       <View className="flex-1">
         {title ? (
           <AppText variant="compact" font="semibold" color={foreground}>

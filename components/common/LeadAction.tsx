@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { SHADOWS } from '~/constants/theme';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -19,6 +20,8 @@ interface LeadActionProps {
 
 /** A half capsule attached to the left edge of the screen. It cancels the page gutter. */
 export function LeadAction({ title, subtitle, icon, onPress }: LeadActionProps) {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <PressableScale
       onPress={onPress}
@@ -34,13 +37,15 @@ export function LeadAction({ title, subtitle, icon, onPress }: LeadActionProps) 
           {subtitle}
         </AppText>
       </View>
-      <View className="h-[70px] w-[70px] items-center justify-center rounded-full bg-highlight">
-        {icon ? (
-          <AppIcon icon={icon} color="onPrimary" size={30} />
-        ) : (
-          <Mascot expression="resting" size={56} />
-        )}
-      </View>
+      {!isTextLarge && (
+        <View className="h-[70px] w-[70px] items-center justify-center rounded-full bg-highlight">
+          {icon ? (
+            <AppIcon icon={icon} color="onPrimary" size={30} />
+          ) : (
+            <Mascot expression="resting" size={56} />
+          )}
+        </View>
+      )}
     </PressableScale>
   );
 }

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '~/constants/theme';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -19,7 +20,10 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
-/** The layout of a row, and by itself a row that cannot be pressed. `children` trail the text. */
+/**
+ * The layout of a row, and by itself a row that cannot be pressed. `children` trail the text.
+ * Large text takes the width of `leading` and `icon`, so both must be decorative.
+ */
 export function RowContent({
   title,
   subtitle,
@@ -29,13 +33,18 @@ export function RowContent({
   isDestructive,
   children,
 }: PropsWithChildren<RowContentProps>) {
+  const isTextLarge = useIsTextLarge();
   const color = isDestructive ? 'danger' : 'text';
 
   return (
     <View className="min-h-12 flex-row items-center gap-3 py-3">
-      {leading}
-      {icon && tone && <IconBadge icon={icon} tone={tone} />}
-      {icon && !tone && <AppIcon icon={icon} color={color} size={22} />}
+      {!isTextLarge && (
+        <>
+          {leading}
+          {icon && tone && <IconBadge icon={icon} tone={tone} />}
+          {icon && !tone && <AppIcon icon={icon} color={color} size={22} />}
+        </>
+      )}
       <View className="flex-1">
         <AppText font="medium" color={color}>
           {title}

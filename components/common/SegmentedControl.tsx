@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 import { playSelectionHaptic } from '~/utils/haptics';
 
 import { AppText } from './AppText';
@@ -47,6 +48,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="secondary"
                 font={isSelected ? 'medium' : 'regular'}
                 color={isSelected ? 'accent' : 'textMuted'}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

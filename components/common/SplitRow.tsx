@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
+
 import { PressableScale } from './PressableScale';
 import { RowContent, type RowContentProps } from './RowContent';
 
@@ -18,6 +20,7 @@ interface SplitRowProps extends PropsWithChildren<RowContentProps> {
  */
 export function SplitRow({ onPress, children, ...content }: SplitRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const flexBasis = MIN_TEXT_WIDTH * fontScale + (content.icon ? BADGE_WIDTH : 0);
 
   return (
@@ -25,7 +28,9 @@ export function SplitRow({ onPress, children, ...content }: SplitRowProps) {
       <PressableScale onPress={onPress} className="shrink grow" style={{ flexBasis }}>
         <RowContent {...content} />
       </PressableScale>
-      <View className="max-w-full flex-row items-center gap-1">{children}</View>
+      <View className={`max-w-full flex-row items-center gap-1 ${isTextLarge ? 'py-2' : 'py-0'}`}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '~/components/common/AppText';
 import { Card } from '~/components/common/Card';
 import { Tag } from '~/components/common/Tag';
 import type { Goal } from '~/domain/goals';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { useToday } from '~/hooks/useToday';
 import { joinDetails } from '~/utils/text';
 
@@ -13,6 +14,7 @@ import { GoalProgressBar } from './GoalProgressBar';
 
 export function GoalCard({ goal }: { goal: Goal }) {
   const summary = formatGoalSummary(goal, useToday());
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card
@@ -21,8 +23,8 @@ export function GoalCard({ goal }: { goal: Goal }) {
       onPress={() => router.navigate(`/goals/${goal.id}`)}
       className="mb-3"
     >
-      <View className="flex-row items-start gap-3">
-        <AppText variant="button" className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-3">
+        <AppText variant="button" className={isTextLarge ? 'w-full' : 'flex-1'}>
           {goal.title}
         </AppText>
         <Tag label={goal.framework} />

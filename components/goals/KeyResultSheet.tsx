@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { TextField } from '~/components/common/TextField';
 import { parseKeyResult, parseKeyResultValue } from '~/domain/goalProgress';
 import { MAX_TITLE_LENGTH } from '~/domain/titles';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { removeItem, upsertItem } from '~/utils/itemLists';
 
 import { GoalItemSheet } from './GoalItemSheet';
@@ -21,6 +22,7 @@ interface KeyResultSheetProps extends GoalEditingProps {
 
 export function KeyResultSheet({ goal, id, onUpdate, onClose }: KeyResultSheetProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const keyResult = goal.keyResults.find((candidate) => candidate.id === id);
   const initialTexts = {
     title: keyResult?.title ?? '',
@@ -52,13 +54,13 @@ export function KeyResultSheet({ goal, id, onUpdate, onClose }: KeyResultSheetPr
         value={texts.title}
         onChangeText={(title) => setTexts({ ...texts, title })}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {VALUE_FIELDS.map((field) => {
           const value = texts[field];
           if (value === undefined) return null;
           const isInvalid = value !== '' && parseKeyResultValue(value) === undefined;
           return (
-            <View key={field} className="flex-1">
+            <View key={field} className={isTextLarge ? 'w-full' : 'flex-1'}>
               <TextField
                 label={t(`goals.keyResults.${field}`)}
                 inputMode="decimal"

@@ -9,6 +9,7 @@ import { ListGroup } from '~/components/common/ListGroup';
 import { RowContent } from '~/components/common/RowContent';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { useRecord, useSingleton } from '~/hooks/useCollection';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { useToday } from '~/hooks/useToday';
 import { healthSettingsStore, healthSummaryStore } from '~/stores/health';
 
@@ -19,6 +20,7 @@ export function HealthCard() {
   const { t } = useTranslation();
   const { isEnabled } = useSingleton(healthSettingsStore);
   const summary = useRecord(healthSummaryStore, useToday());
+  const isTextLarge = useIsTextLarge();
 
   if (!isEnabled) return null;
   return (
@@ -33,7 +35,7 @@ export function HealthCard() {
               <View
                 key={metric}
                 accessible
-                className="min-w-[50%] flex-row items-center gap-2.5 pr-2"
+                className={`flex-row items-center gap-2 ${isTextLarge ? 'w-full' : 'w-1/2'}`}
               >
                 <IconBadge icon={icon} tone={tone} />
                 <View className="shrink">

@@ -8,17 +8,22 @@ import { Button } from '~/components/common/Button';
 import { Card } from '~/components/common/Card';
 import { Mascot } from '~/components/common/Mascot';
 import { calculateOverallScore } from '~/domain/moodStatistics';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { useRecentMoodEntries } from '~/hooks/useMoodEntries';
 import { DAYS_PER_WEEK } from '~/utils/dates';
 
 export function MoodTiles() {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const entries = useRecentMoodEntries(DAYS_PER_WEEK);
   const score = calculateOverallScore(entries);
 
   return (
-    <View className="flex-row gap-2.5">
-      <Card variant="record" className="w-[42%] items-center justify-between">
+    <View className={`gap-2.5 ${isTextLarge ? 'flex-col' : 'flex-row'}`}>
+      <Card
+        variant="record"
+        className={`items-center justify-between ${isTextLarge ? 'w-full' : 'w-[42%]'}`}
+      >
         <AppText variant="secondary" color="textMuted" className="text-center">
           {t('mood.tiles.week')}
         </AppText>
@@ -27,7 +32,7 @@ export function MoodTiles() {
           {score ? t(`mood.tiles.overall.${score}`) : t('mood.tiles.noEntries')}
         </AppText>
       </Card>
-      <View className="flex-1 gap-2.5">
+      <View className={`gap-2.5 ${isTextLarge ? 'w-full' : 'flex-1'}`}>
         <Card className="grow flex-row flex-wrap content-center items-center justify-between">
           <AppText variant="secondary" color="textMuted">
             {t('mood.tiles.count')}

@@ -5,6 +5,7 @@ import { AppText } from '~/components/common/AppText';
 import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 import { MOOD_SCORES } from '~/domain/mood';
 import type { SampleSummary } from '~/domain/patternsComparison';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { formatMeanScore } from './patternFindings';
 
@@ -17,13 +18,14 @@ interface MeanScoreBarProps {
 /** The bar is grey while the sample is too small to compare. */
 export function MeanScoreBar({ label, sample, isFinding }: MeanScoreBarProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { dayCount, meanScore = 0, missingDayCount } = sample;
   const isComparable = missingDayCount === 0;
   const fillClassName = isFinding ? 'bg-primary' : 'bg-primaryContainer';
 
   return (
     <View accessible className="flex-row items-center gap-3">
-      <View className="w-1/3">
+      <View className={isTextLarge ? 'w-[45%]' : 'w-1/3'}>
         <AppText variant="secondary" font="medium" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {label}
         </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconBadge } from '~/components/common/IconBadge';
 import { ListGroup } from '~/components/common/ListGroup';
 import type { RoutineSlot } from '~/domain/habits';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 import { SLOT_BADGES } from './slotBadges';
 
@@ -14,6 +15,9 @@ interface TimelineSlotProps extends PropsWithChildren {
 
 /** An icon disc beside a group of rows. Its line crosses the Screen's gap to the next slot. */
 export function TimelineSlot({ slot, isLast, children }: TimelineSlotProps) {
+  const isTextLarge = useIsTextLarge();
+
+  if (isTextLarge) return <ListGroup>{children}</ListGroup>;
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
