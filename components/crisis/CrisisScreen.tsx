@@ -15,6 +15,7 @@ import { SectionHeader } from '~/components/common/SectionHeader';
 import { TextLink } from '~/components/common/TextLink';
 import { HelpContext } from '~/context/HelpContext';
 import { findCrisisRegion, HELPLINE_DIRECTORY_URL } from '~/domain/crisisLines';
+import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 import { useRegionCode } from '~/hooks/useRegionCode';
 
 import { CrisisLineCard } from './CrisisLineCard';
@@ -37,22 +38,26 @@ export function CrisisScreen({
   onOpenSafetyPlan,
 }: CrisisScreenProps) {
   const { t } = useTranslation();
+  // Large text would push the emergency button off the screen, so it then precedes the heading.
+  const isCallFirst = useIsTextLarge();
   // Local state keeps the region changeable when storage is failing.
   const [regionCode, setRegionCode] = useState(useRegionCode());
   const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
   const closeRegionSheet = () => setIsRegionSheetOpen(false);
   const region = findCrisisRegion(regionCode);
   const regionName = region?.name ?? t('crisis.region.choose');
+  const emergencyCall = <EmergencyCall key={regionCode} region={region} />;
 
   return (
     <Screen title={t('common.getHelp')} exit="close" onExit={onClose} isHelpHidden>
+      {isCallFirst && emergencyCall}
       <View className="gap-1">
         <AppText role="heading" variant="title">
           {t('crisis.title')}
         </AppText>
         <AppText color="textMuted">{t('crisis.message')}</AppText>
       </View>
-      <EmergencyCall key={regionCode} region={region} />
+      {!isCallFirst && emergencyCall}
       {isOpenedByAssessment && (
         <InlineNotice title={t('crisis.reason.title')} message={t('crisis.reason.message')} />
       )}
