@@ -1,27 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
 import { IconButton } from '~/components/common/IconButton';
 import { Mascot } from '~/components/common/Mascot';
-import { COLORS, MOOD_COLORS } from '~/constants/theme';
 import type { Affirmation } from '~/domain/affirmations';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
 
+import { AffirmationBackground } from './AffirmationBackground';
 import { FavoriteToggle } from './FavoriteToggle';
-
-const GRADIENTS: Record<Affirmation['theme'], [string, string]> = {
-  kindness: [COLORS.light.lavender, MOOD_COLORS[5]],
-  worry: [MOOD_COLORS[2], MOOD_COLORS[4]],
-  hardDays: [MOOD_COLORS[1], MOOD_COLORS[2]],
-  rest: [MOOD_COLORS[3], MOOD_COLORS[1]],
-  courage: [MOOD_COLORS[5], MOOD_COLORS[4]],
-  connection: [MOOD_COLORS[4], COLORS.light.lavender],
-  custom: [COLORS.light.lavender, MOOD_COLORS[2]],
-};
 
 export function AffirmationCard({
   affirmation: { id, theme, text },
@@ -33,13 +22,7 @@ export function AffirmationCard({
 
   return (
     <View className="grow items-center justify-between gap-3 overflow-hidden rounded-[30px] px-7 py-5">
-      <LinearGradient
-        colors={GRADIENTS[theme]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
-      <View className="absolute -right-20 -top-24 h-64 w-64 rounded-full bg-onPrimary opacity-25" />
+      <AffirmationBackground theme={theme} />
       <AppText variant="label" font="medium" color="onMood" className="uppercase tracking-[1px]">
         {t(`affirmations.filters.${theme}`)}
       </AppText>

@@ -1,13 +1,16 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '~/components/common/AppText';
 import { EditorScreen } from '~/components/common/EditorScreen';
+import { PromptCard } from '~/components/common/PromptCard';
 import { TextField } from '~/components/common/TextField';
 import { MAX_AFFIRMATION_LENGTH, type CustomAffirmation } from '~/domain/affirmations';
 import { isValidTitle } from '~/domain/titles';
 import { useDraft } from '~/hooks/useDraft';
 import { customAffirmationStore, deleteCustomAffirmation } from '~/stores/affirmations';
 import { createId } from '~/utils/ids';
+
+import { AffirmationPreview } from './AffirmationPreview';
 
 /** Edits `affirmation`, or creates one if it is omitted. */
 export function AffirmationForm({ affirmation }: { affirmation?: CustomAffirmation }) {
@@ -36,18 +39,18 @@ export function AffirmationForm({ affirmation }: { affirmation?: CustomAffirmati
         }
       }
     >
-      <AppText role="heading" variant="heading">
-        {t('affirmations.editor.question')}
-      </AppText>
-      <TextField
-        label={t('affirmations.editor.label')}
-        placeholder={t('affirmations.editor.placeholder')}
-        hint={t('affirmations.editor.hint')}
-        multiline
-        characterLimit={MAX_AFFIRMATION_LENGTH}
-        value={draft.text}
-        onChangeText={(text) => updateDraft({ text })}
-      />
+      <PromptCard icon={Sparkles} tone="primary" title={t('affirmations.editor.question')}>
+        <TextField
+          label={t('affirmations.editor.label')}
+          placeholder={t('affirmations.editor.placeholder')}
+          hint={t('affirmations.editor.hint')}
+          multiline
+          characterLimit={MAX_AFFIRMATION_LENGTH}
+          value={draft.text}
+          onChangeText={(text) => updateDraft({ text })}
+        />
+      </PromptCard>
+      <AffirmationPreview text={draft.text.trim() || t('affirmations.editor.placeholder')} />
     </EditorScreen>
   );
 }

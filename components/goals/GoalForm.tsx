@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeRow } from '~/components/common/DateTimeRow';
 import { EditorScreen } from '~/components/common/EditorScreen';
 import { ListGroup } from '~/components/common/ListGroup';
+import { PromptCard } from '~/components/common/PromptCard';
 import { SectionHeader } from '~/components/common/SectionHeader';
 import { TextField } from '~/components/common/TextField';
 import { TruncatedSourceNotice } from '~/components/planner/TruncatedSourceNotice';
@@ -69,22 +71,24 @@ export function GoalForm({ goal, source }: GoalFormProps) {
       onSave={saveGoal}
       onSaved={goal ? navigateBack : () => router.replace(`/goals/${draft.id}`)}
     >
-      <TextField
-        label={t('goals.titleLabel')}
-        placeholder={t('goals.editor.titlePlaceholder')}
-        characterLimit={MAX_TITLE_LENGTH}
-        value={draft.title}
-        onChangeText={(title) => updateDraft({ title })}
-      />
+      <PromptCard icon={Target} tone="success" title={t('goals.editor.question')}>
+        <TextField
+          label={t('goals.titleLabel')}
+          placeholder={t('goals.editor.titlePlaceholder')}
+          characterLimit={MAX_TITLE_LENGTH}
+          value={draft.title}
+          onChangeText={(title) => updateDraft({ title })}
+        />
+        <TextField
+          multiline
+          label={t('goals.why')}
+          placeholder={t('goals.editor.whyPlaceholder')}
+          characterLimit={MAX_GOAL_FIELD_LENGTH}
+          value={draft.why ?? ''}
+          onChangeText={(why) => updateDraft({ why })}
+        />
+      </PromptCard>
       <TruncatedSourceNotice source={source} />
-      <TextField
-        multiline
-        label={t('goals.why')}
-        placeholder={t('goals.editor.whyPlaceholder')}
-        characterLimit={MAX_GOAL_FIELD_LENGTH}
-        value={draft.why ?? ''}
-        onChangeText={(why) => updateDraft({ why })}
-      />
       <FrameworkFields draft={draft} onChange={updateDraft} />
       {draft.framework === 'OKR' && <KeyResultSection goal={draft} onUpdate={updateGoal} />}
       <MilestoneSection goal={draft} onUpdate={updateGoal} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '~/components/common/EditorScreen';
 import { GroupLabel } from '~/components/common/GroupLabel';
 import { ListGroup } from '~/components/common/ListGroup';
+import { PromptCard } from '~/components/common/PromptCard';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { TextField } from '~/components/common/TextField';
 import { SlotField } from '~/components/planner/SlotField';
@@ -20,6 +21,7 @@ import { habitLogStore, habitStore } from '~/stores/habits';
 import { listHabitPartnerships, setHabitPartnerships } from '~/stores/partnerSharing';
 import { createId } from '~/utils/ids';
 
+import { HABIT_BADGES } from './habitBadges';
 import { HabitIconField } from './HabitIconField';
 import { HabitRewardFields } from './HabitRewardFields';
 import { HabitSharingField, type SharingDraft } from './HabitSharingField';
@@ -76,14 +78,19 @@ export function HabitForm({ habit, source }: HabitFormProps) {
           onChange={(direction) => updateDraft({ direction })}
         />
       )}
-      <TextField
-        label={t('habits.editor.titleLabel')}
-        placeholder={t(`habits.editor.titlePlaceholder.${draft.direction}`)}
-        hint={t(`habits.editor.directionHint.${draft.direction}`)}
-        characterLimit={MAX_TITLE_LENGTH}
-        value={draft.title}
-        onChangeText={(title) => updateDraft({ title })}
-      />
+      <PromptCard
+        {...HABIT_BADGES[draft.icon]}
+        title={t(`habits.editor.question.${draft.direction}`)}
+      >
+        <TextField
+          label={t('habits.editor.titleLabel')}
+          placeholder={t(`habits.editor.titlePlaceholder.${draft.direction}`)}
+          hint={t(`habits.editor.directionHint.${draft.direction}`)}
+          characterLimit={MAX_TITLE_LENGTH}
+          value={draft.title}
+          onChangeText={(title) => updateDraft({ title })}
+        />
+      </PromptCard>
       <TruncatedSourceNotice source={source} />
       <HabitIconField value={draft.icon} onChange={(icon) => updateDraft({ icon })} />
       <WeekdayField

@@ -1,8 +1,9 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
-import { PageHeading } from '~/components/common/PageHeading';
+import { PromptCard } from '~/components/common/PromptCard';
 import { Screen } from '~/components/common/Screen';
 import { TextField } from '~/components/common/TextField';
 import {
@@ -42,20 +43,28 @@ export function JoinScreen({ linkedCode }: { linkedCode: string | undefined }) {
         <Button label={t('together.join.submit')} isPending={isPending} onPress={handleSubmit} />
       }
     >
-      <PageHeading title={t('together.join.heading')} message={t('together.join.message')} />
-      <TextField
-        label={t('together.join.label')}
-        hint={t('together.join.hint')}
-        error={isMalformed ? t('together.join.invalid', { length: INVITE_CODE_LENGTH }) : undefined}
-        autoFocus={!linkedCode}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        value={text}
-        onChangeText={handleChange}
-        onSubmitEditing={handleSubmit}
-      />
+      <PromptCard
+        icon={UsersRound}
+        tone="primary"
+        title={t('together.join.heading')}
+        message={t('together.join.message')}
+      >
+        <TextField
+          label={t('together.join.label')}
+          hint={t('together.join.hint')}
+          error={
+            isMalformed ? t('together.join.invalid', { length: INVITE_CODE_LENGTH }) : undefined
+          }
+          autoFocus={!linkedCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          value={text}
+          onChangeText={handleChange}
+          onSubmitEditing={handleSubmit}
+        />
+      </PromptCard>
       <PartnerErrorNotice errorCode={errorCode} />
     </Screen>
   );

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '~/components/common/EditorScreen';
 import { GroupLabel } from '~/components/common/GroupLabel';
-import { RadioChips } from '~/components/common/RadioChips';
+import { PromptCard } from '~/components/common/PromptCard';
+import { RadioTiles } from '~/components/common/RadioTiles';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
 import { TextField } from '~/components/common/TextField';
 import {
@@ -18,7 +19,7 @@ import { useDraft } from '~/hooks/useDraft';
 import { lifeItemStore, saveLifeItem } from '~/stores/planner';
 import { createId } from '~/utils/ids';
 
-import { LIFE_AREA_BADGES } from './lifeMapBadges';
+import { LIFE_AREA_BADGES, LIFE_ITEM_ICONS } from './lifeMapBadges';
 
 interface LifeItemFormProps {
   /** Absent for a new item. */
@@ -31,6 +32,7 @@ export function LifeItemForm({ item, defaultArea }: LifeItemFormProps) {
   const { draft, updateDraft, guard } = useDraft<LifeItemDraft>(
     item ?? { id: createId(), kind: 'dream', area: defaultArea, text: '' },
   );
+  const question = t(`planner.lifeMap.textLabel.${draft.kind}`);
 
   return (
     <EditorScreen
@@ -55,22 +57,30 @@ export function LifeItemForm({ item, defaultArea }: LifeItemFormProps) {
         value={draft.kind}
         onChange={(kind) => updateDraft({ kind })}
       />
-      <TextField
-        multiline
-        label={t(`planner.lifeMap.textLabel.${draft.kind}`)}
-        placeholder={t(`planner.lifeMap.textPlaceholder.${draft.kind}`)}
-        characterLimit={MAX_LIFE_ITEM_LENGTH}
-        value={draft.text}
-        onChangeText={(text) => updateDraft({ text })}
-      />
+      <PromptCard
+        icon={LIFE_ITEM_ICONS[draft.kind]}
+        tone={LIFE_AREA_BADGES[draft.area].tone}
+        title={question}
+      >
+        <TextField
+          multiline
+          isLabelHidden
+          label={question}
+          placeholder={t(`planner.lifeMap.textPlaceholder.${draft.kind}`)}
+          characterLimit={MAX_LIFE_ITEM_LENGTH}
+          value={draft.text}
+          onChangeText={(text) => updateDraft({ text })}
+        />
+      </PromptCard>
       <GroupLabel title={t('planner.lifeMap.area')} />
-      <RadioChips
+      <RadioTiles
         label={t('planner.lifeMap.area')}
         options={LIFE_AREAS.map((value) => ({
           value,
           label: t(`planner.lifeMap.areas.${value}`),
-          icon: LIFE_AREA_BADGES[value].icon,
+          ...LIFE_AREA_BADGES[value],
         }))}
+        minColumnWidth={100}
         value={draft.area}
         onChange={(area) => updateDraft({ area })}
       />

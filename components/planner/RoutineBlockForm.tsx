@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '~/components/common/DateTimeRow';
 import { EditorScreen } from '~/components/common/EditorScreen';
 import { ListGroup } from '~/components/common/ListGroup';
+import { PromptCard } from '~/components/common/PromptCard';
+import { SuggestionChips } from '~/components/common/SuggestionChips';
 import { TextField } from '~/components/common/TextField';
 import { DAY_PERIODS, type DayPeriod } from '~/domain/dayPeriod';
 import type { RoutineBlock, RoutineBlockDraft } from '~/domain/planner';
@@ -11,6 +13,7 @@ import { useDraft } from '~/hooks/useDraft';
 import { deleteRoutineBlock, saveRoutineBlock } from '~/stores/planner';
 import { createId } from '~/utils/ids';
 
+import { SLOT_BADGES } from './slotBadges';
 import { SlotField } from './SlotField';
 
 interface RoutineBlockFormProps {
@@ -24,6 +27,7 @@ export function RoutineBlockForm({ block, defaultSlot }: RoutineBlockFormProps) 
   const { draft, updateDraft, guard } = useDraft<RoutineBlockDraft>(
     block ?? { id: createId(), slot: defaultSlot, title: '' },
   );
+  const suggestions = t(`planner.routines.suggestions.${draft.slot}`, { returnObjects: true });
 
   return (
     <EditorScreen
@@ -39,13 +43,15 @@ export function RoutineBlockForm({ block, defaultSlot }: RoutineBlockFormProps) 
         }
       }
     >
-      <TextField
-        label={t('planner.routines.titleLabel')}
-        placeholder={t('planner.routines.titlePlaceholder')}
-        characterLimit={MAX_TITLE_LENGTH}
-        value={draft.title}
-        onChangeText={(title) => updateDraft({ title })}
-      />
+      <PromptCard {...SLOT_BADGES[draft.slot]} title={t(`planner.routines.question.${draft.slot}`)}>
+        <TextField
+          label={t('planner.routines.titleLabel')}
+          placeholder={t('planner.routines.titlePlaceholder')}
+          characterLimit={MAX_TITLE_LENGTH}
+          value={draft.title}
+          onChangeText={(title) => updateDraft({ title })}
+        />
+      </PromptCard>
       <SlotField
         slots={DAY_PERIODS}
         value={draft.slot}
@@ -60,6 +66,12 @@ export function RoutineBlockForm({ block, defaultSlot }: RoutineBlockFormProps) 
           onClear={() => updateDraft({ time: undefined })}
         />
       </ListGroup>
+      {draft.title === '' && (
+        <SuggestionChips
+          suggestions={Object.values(suggestions)}
+          onSelect={(title) => updateDraft({ title })}
+        />
+      )}
     </EditorScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { GroupLabel } from '~/components/common/GroupLabel';
-import { RadioChips } from '~/components/common/RadioChips';
+import { RadioTiles } from '~/components/common/RadioTiles';
 import type { RoutineSlot } from '~/domain/habits';
 
 import { SLOT_BADGES } from './slotBadges';
@@ -23,13 +23,14 @@ export function SlotField<Slot extends RoutineSlot>({
   return (
     <>
       <GroupLabel title={t('planner.slot')} />
-      <RadioChips<Slot>
+      <RadioTiles<Slot>
         label={t('planner.slot')}
         options={slots.map((slot) => ({
           value: slot,
           label: getLabel(slot),
-          icon: SLOT_BADGES[slot].icon,
+          ...SLOT_BADGES[slot],
         }))}
+        minColumnWidth={80}
         value={value}
         onChange={onChange}
       />

@@ -1,13 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '~/components/common/AppText';
-import { Chip } from '~/components/common/Chip';
-import { GroupLabel } from '~/components/common/GroupLabel';
-import { IconBadge } from '~/components/common/IconBadge';
 import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
+import { PromptCard } from '~/components/common/PromptCard';
+import { SuggestionChips } from '~/components/common/SuggestionChips';
 import type { SafetyPlanItem, SafetyPlanSection } from '~/domain/safetyPlan';
 import type { SafetyPlanForm } from '~/hooks/useSafetyPlanForm';
 
@@ -30,13 +27,11 @@ export function SafetyPlanSectionEditor({ section, items, form }: SafetyPlanSect
 
   return (
     <>
-      <View className="mt-1 flex-row items-center gap-3">
-        <AppText role="heading" variant="heading" className="flex-1">
-          {content.question}
-        </AppText>
-        <IconBadge {...SECTION_BADGES[section]} size={56} isRound />
-      </View>
-      <AppText color="textMuted">{content.guidance}</AppText>
+      <PromptCard
+        {...SECTION_BADGES[section]}
+        title={content.question}
+        message={content.guidance}
+      />
       {listedItems.length > 0 && (
         <ListGroup>
           {listedItems.map((item) => (
@@ -51,17 +46,10 @@ export function SafetyPlanSectionEditor({ section, items, form }: SafetyPlanSect
         </ListGroup>
       )}
       <SafetyPlanItemForm section={section} form={form} />
-      {unusedIdeas.length > 0 && <GroupLabel title={t('safetyPlan.ideasTitle')} />}
-      <View className="-mt-1 flex-row flex-wrap gap-x-2">
-        {unusedIdeas.map((text) => (
-          <Chip
-            key={text}
-            role="button"
-            label={text}
-            onPress={() => form.submitForm(() => form.updateFields({ text }))}
-          />
-        ))}
-      </View>
+      <SuggestionChips
+        suggestions={unusedIdeas}
+        onSelect={(text) => form.submitForm(() => form.updateFields({ text }))}
+      />
     </>
   );
 }

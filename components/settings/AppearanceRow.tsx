@@ -6,16 +6,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
-import { ChoiceRow } from '~/components/common/ChoiceRow';
-import { ListGroup } from '~/components/common/ListGroup';
 import { ListRow } from '~/components/common/ListRow';
+import { RadioTiles } from '~/components/common/RadioTiles';
 import { Sheet } from '~/components/common/Sheet';
 import { APPEARANCES } from '~/domain/profile';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useSingleton } from '~/hooks/useCollection';
 import { profileStore } from '~/stores/profile';
 
-const ICONS = { system: Smartphone, light: Sun, dark: Moon };
+const BADGES = {
+  system: { icon: Smartphone, tone: 'info' },
+  light: { icon: Sun, tone: 'warning' },
+  dark: { icon: Moon, tone: 'primary' },
+} as const;
 
 export function AppearanceRow() {
   const { t } = useTranslation();
@@ -39,18 +42,17 @@ export function AppearanceRow() {
         onClose={() => setIsOpen(false)}
         footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
       >
-        <ListGroup>
-          {APPEARANCES.map((appearance) => (
-            <ChoiceRow
-              key={appearance}
-              role="radio"
-              icon={ICONS[appearance]}
-              title={t(`settings.appearance.${appearance}`)}
-              isSelected={appearance === profile.appearance}
-              onPress={() => appearanceChange.run(appearance)}
-            />
-          ))}
-        </ListGroup>
+        <RadioTiles
+          label={t('settings.appearance.title')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.appearance.${value}`),
+            ...BADGES[value],
+          }))}
+          minColumnWidth={90}
+          value={profile.appearance}
+          onChange={appearanceChange.run}
+        />
       </Sheet>
     </>
   );

@@ -27,6 +27,16 @@ describe('routines', () => {
     expect(listMorningTitles()).toEqual(['Shower', 'Eat', 'Stretch']);
   });
 
+  it('takes the title of a new block from a suggestion', async () => {
+    await renderApp({ path });
+
+    await pressControl('Add your first step');
+    await pressControl('Make the bed');
+    await pressControl('Save step');
+
+    expect(listMorningTitles()).toEqual(['Make the bed']);
+  });
+
   it('moves a block up', async () => {
     await renderApp({ path, seed });
 

@@ -57,6 +57,7 @@ export const scenes: Scene[] = [
   { name: 'planning-routines-empty', path: '/planner/routines' },
   createSampleScene('routines', '/planner/routines'),
   createSampleScene('routine-block', '/planner/block?id=sample-block-0'),
+  { name: 'planning-routine-block-new', path: '/planner/block' },
   { name: 'planning-life-map-empty', path: '/planner/life-map' },
   createSampleScene('life-map', '/planner/life-map'),
   createSampleScene('life-map-actions', '/planner/life-map', (page) =>
