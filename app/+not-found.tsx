@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 
 export default function NotFoundRoute() {
@@ -9,7 +9,7 @@ export default function NotFoundRoute() {
 
   return (
     <Screen title={t('errors.notFound.header')}>
-      <EmptyState
+      <PageState
         expression={3}
         title={t('errors.notFound.title')}
         message={t('errors.notFound.message')}

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '~/components/common/EmptyState';
 import { LoadingState } from '~/components/common/LoadingState';
+import { PageState } from '~/components/common/PageState';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
@@ -14,6 +17,12 @@ import { GoalCard } from '~/components/goals/GoalCard';
 import { GOAL_STATUSES, listGoalsByStatus, type GoalStatus } from '~/domain/goals';
 import { useIsLoaded, useRecords } from '~/hooks/useCollection';
 import { goalStore } from '~/stores/goals';
+
+const EMPTY_STATE_BADGES = [
+  { icon: Flag, tone: 'info' },
+  { icon: Target, tone: 'success' },
+  { icon: Star, tone: 'warning' },
+] as const;
 
 export default function GoalListRoute() {
   const { t } = useTranslation();
@@ -49,9 +58,10 @@ export default function GoalListRoute() {
             />
           </View>
         }
-        ListEmptyComponent={
+        emptyPage={
           isLoaded ? (
-            <EmptyState
+            <PageState
+              badges={EMPTY_STATE_BADGES}
               title={t(`goals.empty.${status}.title`)}
               message={t(`goals.empty.${status}.message`)}
               action={newGoalAction}

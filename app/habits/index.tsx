@@ -4,10 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
 import { GroupLabel } from '~/components/common/GroupLabel';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
+import { HABIT_BADGES } from '~/components/habits/habitBadges';
 import { HabitCard } from '~/components/habits/HabitCard';
 import { sortHabits } from '~/domain/habits';
 import { getHabitGroup, HABIT_GROUPS } from '~/domain/habitSchedule';
@@ -30,7 +31,8 @@ export default function HabitListRoute() {
     >
       <UnreadableDataNotice />
       {isEmpty && (
-        <EmptyState
+        <PageState
+          badges={[HABIT_BADGES.footprints, HABIT_BADGES.water, HABIT_BADGES.dumbbell]}
           title={t('habits.empty.title')}
           message={t('habits.empty.message')}
           action={{ label: t('habits.empty.action'), onPress: openEditor }}

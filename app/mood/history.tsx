@@ -39,7 +39,7 @@ export default function MoodHistoryRoute() {
         data={descendingEntries}
         renderItem={renderEntry}
         ListHeaderComponent={UnreadableDataNotice}
-        ListEmptyComponent={isLoaded ? MoodEmptyState : LoadingState}
+        emptyPage={isLoaded ? <MoodEmptyState /> : <LoadingState />}
       />
     </Screen>
   );

@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/components/common/AppText';
-import { EmptyState } from '~/components/common/EmptyState';
 import { LoadingState } from '~/components/common/LoadingState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
 import { LifeAreaCard } from '~/components/planner/LifeAreaCard';
 import { LifeItemSheet } from '~/components/planner/LifeItemSheet';
+import { LIFE_AREA_BADGES } from '~/components/planner/lifeMapBadges';
 import { LIFE_AREAS, type LifeItem } from '~/domain/planner';
 import { useIsEmpty, useIsLoaded } from '~/hooks/useCollection';
 import { lifeItemStore } from '~/stores/planner';
@@ -31,15 +32,14 @@ export default function LifeMapRoute() {
     >
       <UnreadableDataNotice />
       {isEmpty ? (
-        <EmptyState
+        <PageState
+          badges={[LIFE_AREA_BADGES.health, LIFE_AREA_BADGES.meaning, LIFE_AREA_BADGES.home]}
           title={t('planner.lifeMap.empty.title')}
           message={t('planner.lifeMap.empty.message')}
           action={{ label: t('planner.lifeMap.empty.action'), onPress: openEditor }}
         />
       ) : (
-        <AppText variant="compact" color="textMuted">
-          {t('planner.lifeMap.intro')}
-        </AppText>
+        <AppText color="textMuted">{t('planner.lifeMap.intro')}</AppText>
       )}
       {!isLoaded && <LoadingState />}
       {LIFE_AREAS.map((area) => (

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/components/common/AppText';
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
 import { RoutineSlotEditor } from '~/components/planner/RoutineSlotEditor';
+import { SLOT_BADGES } from '~/components/planner/slotBadges';
 import { DAY_PERIODS } from '~/domain/dayPeriod';
 import { useIsEmpty } from '~/hooks/useCollection';
 import { routineBlockStore } from '~/stores/planner';
@@ -18,7 +19,8 @@ export default function RoutinesRoute() {
     <Screen title={t('planner.routines.title')}>
       <UnreadableDataNotice />
       {isEmpty ? (
-        <EmptyState
+        <PageState
+          badges={[SLOT_BADGES.morning, SLOT_BADGES.afternoon, SLOT_BADGES.evening]}
           title={t('planner.routines.empty.title')}
           message={t('planner.routines.empty.message')}
           action={{
@@ -28,9 +30,7 @@ export default function RoutinesRoute() {
         />
       ) : (
         <>
-          <AppText variant="compact" color="textMuted">
-            {t('planner.routines.intro')}
-          </AppText>
+          <AppText color="textMuted">{t('planner.routines.intro')}</AppText>
           {DAY_PERIODS.map((slot) => (
             <RoutineSlotEditor key={slot} slot={slot} />
           ))}

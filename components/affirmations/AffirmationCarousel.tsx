@@ -7,8 +7,8 @@ import { FlatList, useWindowDimensions, View, type ListRenderItemInfo } from 're
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '~/components/common/AppText';
-import { EmptyState } from '~/components/common/EmptyState';
 import { IconButton } from '~/components/common/IconButton';
+import { PageState } from '~/components/common/PageState';
 import { ANIMATION_DURATION_MS, PAGE_GUTTER } from '~/constants/theme';
 import type { Affirmation, AffirmationFilter } from '~/domain/affirmations';
 import { useAffirmations } from '~/hooks/useAffirmations';
@@ -49,7 +49,7 @@ export function AffirmationCarousel({ filter }: { filter: AffirmationFilter }) {
   if (affirmations.length === 0) {
     const key = filter === 'favorites' ? 'favorites' : 'custom';
     return (
-      <EmptyState
+      <PageState
         title={t(`affirmations.empty.${key}.title`)}
         message={t(`affirmations.empty.${key}.message`)}
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { ProgressBar } from '~/components/common/ProgressBar';
 import { Screen } from '~/components/common/Screen';
 
@@ -16,9 +16,9 @@ export function ProgressStep({ header, title, progress }: ProgressStepProps) {
 
   return (
     <Screen title={header} exit="none">
-      <EmptyState expression="resting" title={title} message={t('backup.flow.progress')}>
+      <PageState expression="resting" title={title} message={t('backup.flow.progress')}>
         <ProgressBar progress={progress} label={title} />
-      </EmptyState>
+      </PageState>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 
@@ -23,8 +23,9 @@ export function ResultStep({ header, title, message, children }: ResultStepProps
       exit="close"
       footer={<Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}
     >
-      <EmptyState expression={5} title={title} message={message} />
-      {children}
+      <PageState expression={5} title={title} message={message}>
+        {children}
+      </PageState>
     </Screen>
   );
 }

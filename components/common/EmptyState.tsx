@@ -5,14 +5,14 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Mascot, type MascotExpression } from './Mascot';
 
-interface EmptyStateProps extends PropsWithChildren {
+export interface EmptyStateProps extends PropsWithChildren {
   title: string;
   message: string;
   expression?: MascotExpression;
   action?: ButtonProps;
 }
 
-/** The card for an empty list, a search without results, or an error with a retry. */
+/** The card for an empty section or a search without results. PageState fills a whole page. */
 export function EmptyState({ title, message, expression, action, children }: EmptyStateProps) {
   return (
     <View className="gap-4 overflow-hidden rounded-3xl border border-border bg-surface p-5">

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '~/utils/navigation';
 
-import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
+import { PageState } from './PageState';
 import { Screen } from './Screen';
 
 /** For a route whose id has no record: a spinner until `isLoaded`, then "not found". */
@@ -13,7 +13,7 @@ export function MissingRecordScreen({ title, isLoaded }: { title: string; isLoad
   return (
     <Screen title={title}>
       {isLoaded ? (
-        <EmptyState
+        <PageState
           expression={3}
           title={t('common.missingRecord.title')}
           message={t('common.missingRecord.message')}

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { Card } from '~/components/common/Card';
-import { EmptyState } from '~/components/common/EmptyState';
 import { FactList } from '~/components/common/FactList';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { useServices } from '~/context/ServicesContext';
 import { getOwnDisplayName } from '~/domain/partnerships';
@@ -35,7 +35,7 @@ export function InvitePreviewScreen({ code, inviterName: name }: InvitePreview) 
   if (isAccepted) {
     return (
       <Screen title={t('together.join.title')}>
-        <EmptyState
+        <PageState
           expression={5}
           title={t('together.join.doneTitle', { name })}
           message={t('together.join.doneMessage')}

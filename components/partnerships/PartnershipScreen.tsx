@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import type { Partnership } from '~/domain/partnerships';
 import { usePartnerships } from '~/hooks/usePartnerships';
@@ -33,7 +33,7 @@ export function PartnershipScreen({ title, partnershipId, children }: Partnershi
       )}
       {!partnership && !sync.isSynced && <UnsyncedState sync={sync} />}
       {!partnership && sync.isSynced && (
-        <EmptyState
+        <PageState
           expression="resting"
           title={t('together.end.endedTitle')}
           message={t('together.end.endedMessage')}

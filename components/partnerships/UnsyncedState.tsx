@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
 import { LoadingState } from '~/components/common/LoadingState';
+import { PageState } from '~/components/common/PageState';
 import { RequestErrorNotice } from '~/components/common/RequestErrorNotice';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { PartnershipSync } from '~/hooks/usePartnershipSync';
@@ -13,7 +13,7 @@ export function UnsyncedState({ sync }: { sync: PartnershipSync }) {
 
   if (!isOnline || sync.errorCode === 'unreachable') {
     return (
-      <EmptyState
+      <PageState
         expression="resting"
         title={t('together.unavailable.title')}
         message={t('together.unavailable.message')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { InlineHelpHost } from '~/components/crisis/InlineHelpHost';
 
@@ -16,7 +16,7 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps) {
   return (
     <InlineHelpHost>
       <Screen exit="none" title={t('common.appName')}>
-        <EmptyState
+        <PageState
           expression={2}
           title={t(`errors.${cause}.title`)}
           message={t(`errors.${cause}.message`)}

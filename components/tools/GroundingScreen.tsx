@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/common/Button';
-import { EmptyState } from '~/components/common/EmptyState';
+import { PageState } from '~/components/common/PageState';
 import { Screen } from '~/components/common/Screen';
 import { StepButtons } from '~/components/common/StepButtons';
 import { StepProgress } from '~/components/common/StepProgress';
@@ -33,7 +33,14 @@ export function GroundingScreen({ onClose }: { onClose(): void }) {
       next={{ label: t('common.next'), onPress: () => setStepIndex(stepIndex + 1) }}
     />
   ) : (
-    <Button label={t('common.done')} onPress={onClose} />
+    <>
+      <Button label={t('common.done')} onPress={onClose} />
+      <Button
+        variant="outlined"
+        label={t('grounding.finished.repeat')}
+        onPress={() => setStepIndex(0)}
+      />
+    </>
   );
 
   return (
@@ -48,15 +55,10 @@ export function GroundingScreen({ onClose }: { onClose(): void }) {
           <GroundingStep key={step.sense} {...step} />
         </>
       ) : (
-        <EmptyState
+        <PageState
           expression="resting"
           title={t('grounding.finished.title')}
           message={t('grounding.finished.message')}
-          action={{
-            label: t('grounding.finished.repeat'),
-            variant: 'outlined',
-            onPress: () => setStepIndex(0),
-          }}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/components/common/AppText';
+import { Button } from '~/components/common/Button';
 import { EmptyState } from '~/components/common/EmptyState';
 import { InlineNotice } from '~/components/common/InlineNotice';
 import { Screen } from '~/components/common/Screen';
@@ -18,7 +19,17 @@ export default function SafetyPlanRoute() {
   const isEmpty = useIsEmpty(safetyPlanItemStore);
 
   return (
-    <Screen title={t('safetyPlan.title')}>
+    <Screen
+      title={t('safetyPlan.title')}
+      footer={
+        isEmpty && (
+          <Button
+            label={t('safetyPlan.empty.action')}
+            onPress={() => router.navigate('/tools/safety-plan/edit')}
+          />
+        )
+      }
+    >
       <InlineNotice
         tone="danger"
         icon={LifeBuoy}
@@ -31,10 +42,6 @@ export default function SafetyPlanRoute() {
           expression="resting"
           title={t('safetyPlan.empty.title')}
           message={t('safetyPlan.empty.message')}
-          action={{
-            label: t('safetyPlan.empty.action'),
-            onPress: () => router.navigate('/tools/safety-plan/edit'),
-          }}
         />
       ) : (
         <>
