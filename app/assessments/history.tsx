@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { openInstrumentPage } from '~/components/assessments/assessmentNavigation';
 import { ResultRow } from '~/components/assessments/ResultRow';
 import { ScoreTrendCard } from '~/components/assessments/ScoreTrendCard';
-import { EmptyState } from '~/components/common/EmptyState';
-import { ListGroup } from '~/components/common/ListGroup';
+import { ListGroupSegment } from '~/components/common/ListGroupSegment';
 import { LoadingState } from '~/components/common/LoadingState';
+import { PageState } from '~/components/common/PageState';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
 import { SegmentedControl } from '~/components/common/SegmentedControl';
@@ -38,11 +38,11 @@ export default function AssessmentHistoryRoute() {
         onChange={setInstrument}
       />
       <UnreadableDataNotice />
-      {results.length > 0 && <ScoreTrendCard results={results} />}
+      {results.length > 0 && <ScoreTrendCard instrument={instrument} results={results} />}
     </View>
   );
   const emptyState = (
-    <EmptyState
+    <PageState
       title={t('assessments.history.emptyTitle')}
       message={t('assessments.history.emptyMessage')}
       action={{ label: t('common.start'), onPress: () => openInstrumentPage('about', instrument) }}
@@ -53,15 +53,13 @@ export default function AssessmentHistoryRoute() {
     <Screen title={t('assessments.history.title')} layout="fixed">
       <RecordList
         data={[...results].reverse()}
-        renderItem={({ item }) => (
-          <View className="pb-3">
-            <ListGroup>
-              <ResultRow result={item} />
-            </ListGroup>
-          </View>
+        renderItem={({ item, index }) => (
+          <ListGroupSegment isFirst={index === 0} isLast={index === results.length - 1}>
+            <ResultRow result={item} />
+          </ListGroupSegment>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={isLoaded ? emptyState : <LoadingState />}
+        emptyPage={isLoaded ? emptyState : <LoadingState />}
       />
     </Screen>
   );

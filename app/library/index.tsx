@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GroupLabel } from '~/components/common/GroupLabel';
+import { ListGroupSegment } from '~/components/common/ListGroupSegment';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
 import { LibraryDisclaimer } from '~/components/library/LibraryDisclaimer';
 import { LibraryEmptyState } from '~/components/library/LibraryEmptyState';
 import { LibraryFilters } from '~/components/library/LibraryFilters';
-import { LibraryResultRow } from '~/components/library/LibraryResultRow';
+import { LibraryItemRow } from '~/components/library/LibraryItemRow';
 import { SuggestionCard } from '~/components/library/SuggestionCard';
 import { TopicSection } from '~/components/library/TopicSection';
 import { LIBRARY_TOPICS, type LibraryItem, type LibraryTopic } from '~/domain/library';
@@ -33,7 +34,11 @@ export default function LibraryRoute() {
 
   function renderRow({ item: row, index }: ListRenderItemInfo<Row>) {
     if (row.type === 'topic') return <TopicSection topic={row.id} />;
-    return <LibraryResultRow item={row} isFirst={index === 0} isLast={index === rows.length - 1} />;
+    return (
+      <ListGroupSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+        <LibraryItemRow item={row} />
+      </ListGroupSegment>
+    );
   }
 
   return (

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '~/components/common/AppText';
+import { BarChart } from '~/components/common/BarChart';
 import { Card } from '~/components/common/Card';
 import { roundAssessmentScore, type AssessmentResult } from '~/domain/assessments';
-import { INSTRUMENTS } from '~/domain/instruments';
+import { INSTRUMENTS, type InstrumentId } from '~/domain/instruments';
 import { formatDate } from '~/utils/dateFormats';
 
 const MAX_BAR_COUNT = 6;
-const TRACK_HEIGHT = 112;
+
+interface ScoreTrendCardProps {
+  instrument: InstrumentId;
+  results: AssessmentResult[];
+}
 
 /** The latest of `results`, which must ascend by date, as bars on the instrument's whole scale. */
-export function ScoreTrendCard({ results }: { results: AssessmentResult[] }) {
+export function ScoreTrendCard({ instrument, results }: ScoreTrendCardProps) {
   const { t } = useTranslation();
   const recentResults = results.slice(-MAX_BAR_COUNT);
   const totals = recentResults.map(({ total }) => roundAssessmentScore(total));
@@ -21,32 +25,14 @@ export function ScoreTrendCard({ results }: { results: AssessmentResult[] }) {
       <AppText role="heading" variant="button">
         {t('assessments.history.trendTitle')}
       </AppText>
-      <View aria-hidden className="flex-row">
-        {recentResults.map(({ id, instrument, total, localDate }) => (
-          <View key={id} className="flex-1 items-center gap-1.5">
-            <AppText variant="secondary" font="semibold" color="accent" allowFontScaling={false}>
-              {roundAssessmentScore(total)}
-            </AppText>
-            <View
-              className="w-7 justify-end overflow-hidden rounded-[10px] bg-primaryTint"
-              style={{ height: TRACK_HEIGHT }}
-            >
-              <View
-                className="rounded-[10px] bg-accent"
-                style={{ height: (TRACK_HEIGHT * total) / INSTRUMENTS[instrument].scoring.max }}
-              />
-            </View>
-            <AppText
-              variant="label"
-              color="textMuted"
-              allowFontScaling={false}
-              className="px-1 text-center"
-            >
-              {formatDate(localDate, 'dayMonthShort')}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <BarChart
+        bars={recentResults.map(({ id, total, localDate }) => ({
+          id,
+          label: formatDate(localDate, 'dayMonthShort'),
+          value: roundAssessmentScore(total),
+        }))}
+        maxValue={INSTRUMENTS[instrument].scoring.max}
+      />
       <AppText variant="secondary" color="textMuted">
         {t('assessments.history.trendSummary', {
           count: totals.length,

@@ -1,18 +1,22 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '~/components/common/EmptyState';
+import { GroupLabel } from '~/components/common/GroupLabel';
+import { ListGroupSegment } from '~/components/common/ListGroupSegment';
 import { LoadingState } from '~/components/common/LoadingState';
+import { PageState } from '~/components/common/PageState';
 import { RecordList } from '~/components/common/RecordList';
 import { Screen } from '~/components/common/Screen';
-import { StatisticTile } from '~/components/common/StatisticTile';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
-import { FocusSessionCard } from '~/components/timers/FocusSessionCard';
-import { sumFocusMinutes, sumWeekFocusMinutes } from '~/domain/focusSessions';
+import { FocusSessionRow } from '~/components/timers/FocusSessionRow';
+import { FocusSummary } from '~/components/timers/FocusSummary';
+import type { FocusSession } from '~/domain/focusSessions';
 import { useIsLoaded, useRecords } from '~/hooks/useCollection';
 import { useToday } from '~/hooks/useToday';
 import { focusSessionStore } from '~/stores/focusSessions';
-import { getFirstWeekday } from '~/utils/deviceLocale';
+import { formatMonth } from '~/utils/dateFormats';
+import { getMonthKey } from '~/utils/dates';
 import { navigateBack } from '~/utils/navigation';
 
 export default function FocusHistoryRoute() {
@@ -20,26 +24,34 @@ export default function FocusHistoryRoute() {
   const today = useToday();
   const sessions = useRecords(focusSessionStore);
   const isLoaded = useIsLoaded(focusSessionStore);
+  const descendingSessions = [...sessions].reverse();
+
+  function renderSession({ item: session, index }: ListRenderItemInfo<FocusSession>) {
+    const monthKey = getMonthKey(session.localDate);
+    const isFirstOfMonth = !descendingSessions[index - 1]?.localDate.startsWith(monthKey);
+    const isLastOfMonth = !descendingSessions[index + 1]?.localDate.startsWith(monthKey);
+    return (
+      <>
+        {isFirstOfMonth && (
+          <View className="py-3">
+            <GroupLabel title={formatMonth(session.localDate, today)} />
+          </View>
+        )}
+        <ListGroupSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
+          <FocusSessionRow session={session} />
+        </ListGroupSegment>
+      </>
+    );
+  }
 
   const header = (
     <View className="gap-3">
       <UnreadableDataNotice />
-      {isLoaded && sessions.length > 0 && (
-        <View className="flex-row flex-wrap gap-3">
-          <StatisticTile
-            label={t('timers.history.today')}
-            value={String(sumFocusMinutes(sessions, today, today))}
-          />
-          <StatisticTile
-            label={t('timers.history.week')}
-            value={String(sumWeekFocusMinutes(sessions, today, getFirstWeekday()))}
-          />
-        </View>
-      )}
+      {isLoaded && sessions.length > 0 && <FocusSummary sessions={sessions} />}
     </View>
   );
   const emptyState = (
-    <EmptyState
+    <PageState
       expression="resting"
       title={t('timers.history.emptyTitle')}
       message={t('timers.history.emptyMessage')}
@@ -52,14 +64,10 @@ export default function FocusHistoryRoute() {
       <RecordList
         // No row takes focus, so a hardware keyboard scrolls the list itself.
         tabIndex={0}
-        data={[...sessions].reverse()}
-        renderItem={({ item }) => (
-          <View className="pt-3">
-            <FocusSessionCard session={item} />
-          </View>
-        )}
+        data={descendingSessions}
+        renderItem={renderSession}
         ListHeaderComponent={header}
-        ListEmptyComponent={isLoaded ? emptyState : <LoadingState />}
+        emptyPage={isLoaded ? emptyState : <LoadingState />}
       />
     </Screen>
   );

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '~/components/common/ListGroup';
 import { RowContent } from '~/components/common/RowContent';
 import type { FocusSession } from '~/domain/focusSessions';
 import { useToday } from '~/hooks/useToday';
@@ -13,18 +12,16 @@ const OUTCOME_BADGES = {
   endedEarly: { icon: Timer, tone: 'primary' },
 } as const;
 
-export function FocusSessionCard({ session }: { session: FocusSession }) {
+export function FocusSessionRow({ session }: { session: FocusSession }) {
   const { t } = useTranslation();
   const date = formatRelativeDate(session.localDate, useToday());
   const outcome = session.completed ? 'completed' : 'endedEarly';
 
   return (
-    <ListGroup>
-      <RowContent
-        {...OUTCOME_BADGES[outcome]}
-        title={t('timers.minutes', { minutes: session.minutes })}
-        subtitle={t(`timers.history.${outcome}`, { date })}
-      />
-    </ListGroup>
+    <RowContent
+      {...OUTCOME_BADGES[outcome]}
+      title={t('timers.minutes', { minutes: session.minutes })}
+      subtitle={t(`timers.history.${outcome}`, { date })}
+    />
   );
 }
