@@ -7,6 +7,7 @@ import { ListGroup } from '~/components/common/ListGroup';
 import { Screen } from '~/components/common/Screen';
 import { SwitchRow } from '~/components/common/SwitchRow';
 import { UnreadableDataNotice } from '~/components/common/UnreadableDataNotice';
+import { NotificationPreview } from '~/components/reminders/NotificationPreview';
 import { ReminderGroup } from '~/components/reminders/ReminderGroup';
 import { RemindersOffNotice } from '~/components/reminders/RemindersOffNotice';
 import { ReminderTimeRow } from '~/components/reminders/ReminderTimeRow';
@@ -26,7 +27,8 @@ export default function RemindersRoute() {
   const today = useToday();
   const state = useReminderState();
   const reminders = listReminders(state);
-  const isOverLimit = deriveReminderSchedule(state, today).length > MAX_REMINDER_TRIGGER_COUNT;
+  const triggers = deriveReminderSchedule(state, today);
+  const isOverLimit = triggers.length > MAX_REMINDER_TRIGGER_COUNT;
   const update = useAsyncAction((changes: Partial<ReminderState['settings']>) =>
     reminderSettingsStore.updateValue(changes),
   );
@@ -36,6 +38,7 @@ export default function RemindersRoute() {
       <UnreadableDataNotice />
       {reminders.length > 0 && <RemindersOffNotice />}
       {isOverLimit && <InlineNotice message={t('reminders.overLimit')} />}
+      <NotificationPreview trigger={triggers.find(({ kind }) => kind !== 'mood')} />
       <GroupLabel title={t('reminders.groups.mood')} />
       <ListGroup>
         <ReminderTimeRow

@@ -93,6 +93,16 @@ describe('schedule', () => {
     expect(JSON.stringify(listPending(services))).not.toMatch(/Walk|5K/);
   });
 
+  it('is previewed with a title once the user turns titles on', async () => {
+    await renderApp({ path: '/settings/reminders', seed: seedReminders });
+    expect(screen.getByText('A gentle reminder')).toBeOnTheScreen();
+
+    await pressControl(/^Show habit and goal names/, 'switch');
+
+    expect(screen.queryByText('A gentle reminder')).toBeNull();
+    expect(screen.getAllByText('Walk')).toHaveLength(2);
+  });
+
   it('contains the titles once the user turns them on', async () => {
     const { services } = await renderApp({ path: '/settings/reminders', seed: seedReminders });
 
