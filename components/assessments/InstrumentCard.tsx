@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { AppText } from '~/components/common/AppText';
 import { Button } from '~/components/common/Button';
 import { Card } from '~/components/common/Card';
 import { RowContent } from '~/components/common/RowContent';
 import { TextLink } from '~/components/common/TextLink';
-import { MAX_CHROME_FONT_SCALE } from '~/constants/theme';
 import type { InstrumentId } from '~/domain/instruments';
 import { useRecords } from '~/hooks/useCollection';
 import { assessmentResultStore } from '~/stores/assessmentResults';
 
 import { describeInstrument } from './assessmentLabels';
 import { openInstrumentPage } from './assessmentNavigation';
+import { RangeScale } from './RangeScale';
 import { ResultRow } from './ResultRow';
 
 export function InstrumentCard({ instrument }: { instrument: InstrumentId }) {
@@ -21,36 +22,45 @@ export function InstrumentCard({ instrument }: { instrument: InstrumentId }) {
   const lastResult = useRecords(assessmentResultStore).findLast(
     (result) => result.instrument === instrument,
   );
-  const isTextLarge = useWindowDimensions().fontScale > MAX_CHROME_FONT_SCALE;
-
-  const startButton = (
-    <Button
-      size="compact"
-      variant="outlined"
-      label={t('common.start')}
-      accessibilityLabel={t('assessments.startLabel', { name })}
-      onPress={() => openInstrumentPage('about', instrument)}
-      className="min-w-20"
-    />
-  );
 
   return (
     <Card variant="record">
-      <View className="-my-3">
-        <RowContent {...describeInstrument(instrument)}>{!isTextLarge && startButton}</RowContent>
-        {isTextLarge && <View className="pb-3">{startButton}</View>}
+      <View className="-mt-3">
+        <RowContent {...describeInstrument(instrument)} />
+      </View>
+      {lastResult ? (
+        <>
+          <Divider bold />
+          <ResultRow result={lastResult} />
+          {!lastResult.selfHarmFlag && (
+            <View className="-mt-3">
+              <RangeScale {...lastResult} />
+            </View>
+          )}
+        </>
+      ) : (
+        <AppText variant="compact">
+          {t(`assessments.instruments.${instrument}.description`)}
+        </AppText>
+      )}
+      <View className="mt-3 flex-row flex-wrap items-center gap-x-5">
         {lastResult && (
-          <>
-            <Divider bold />
-            <ResultRow result={lastResult} />
-            <Divider bold />
+          <View>
             <TextLink
               label={t('assessments.history.link')}
               accessibilityLabel={t('assessments.history.linkLabel', { name })}
               onPress={() => openInstrumentPage('history', instrument)}
             />
-          </>
+          </View>
         )}
+        <Button
+          size="compact"
+          variant="outlined"
+          label={t('common.start')}
+          accessibilityLabel={t('assessments.startLabel', { name })}
+          onPress={() => openInstrumentPage('about', instrument)}
+          className="grow"
+        />
       </View>
     </Card>
   );
