@@ -32,6 +32,16 @@ describe('focus', () => {
     expect(focusSessionStore.getRecords()).toMatchObject([{ minutes: 18, completed: false }]);
   });
 
+  it('totals the last seven days in the history', async () => {
+    await startTimer(/Focus/);
+    await suspendApp(18);
+    await pressControl('End');
+
+    await pressControl('Session history');
+
+    expect(screen.getByText('18 min in the last 7 days')).toBeOnTheScreen();
+  });
+
   it('logs one completed session at start-up when the process ended during the timer', async () => {
     const { services, unmount } = await startTimer(/Focus/);
     await suspendApp(10);
