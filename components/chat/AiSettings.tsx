@@ -32,6 +32,7 @@ export function AiSettings({ uid }: { uid: string }) {
       <ListGroup>
         <SwitchRow
           icon={Sparkles}
+          tone="primary"
           title={t('chat.settings.consent')}
           subtitle={t(`chat.settings.${granted ? 'granted' : 'notGranted'}`, { providerName })}
           isOn={granted}
@@ -39,6 +40,7 @@ export function AiSettings({ uid }: { uid: string }) {
         />
         <ListRow
           icon={Eye}
+          tone="info"
           title={t('chat.payload.open')}
           onPress={() => setSheetName('payload')}
         />

@@ -1,28 +1,22 @@
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Compass from 'lucide-react-native/icons/compass';
-import PenLine from 'lucide-react-native/icons/pen-line';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
-import Target from 'lucide-react-native/icons/target';
-import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
+import type { Badge } from '~/components/common/IconBadge';
 import { SwitchRow } from '~/components/common/SwitchRow';
+import { getToolBadge } from '~/components/tools/toolLinks';
 import type { ContextCategory } from '~/domain/aiConsent';
 import { useAiConsent, useAiConsentActions } from '~/hooks/useAiConsent';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 
-const ICONS: Record<ContextCategory, LucideIcon> = {
-  mood: Smile,
-  assessments: ClipboardList,
-  goals: Target,
-  habits: Repeat,
-  journal: PenLine,
-  libraryNotes: BookOpen,
-  planner: Compass,
-  focus: Timer,
+const BADGES: Record<ContextCategory, Badge> = {
+  mood: { icon: Smile, tone: 'warning' },
+  assessments: getToolBadge('assessments'),
+  goals: getToolBadge('goals'),
+  habits: getToolBadge('habits'),
+  journal: getToolBadge('journal'),
+  libraryNotes: getToolBadge('library'),
+  planner: getToolBadge('lifeMap'),
+  focus: getToolBadge('focus'),
 };
 
 export function ContextCategoryRow({ uid, category }: { uid: string; category: ContextCategory }) {
@@ -32,7 +26,7 @@ export function ContextCategoryRow({ uid, category }: { uid: string; category: C
 
   return (
     <SwitchRow
-      icon={ICONS[category]}
+      {...BADGES[category]}
       title={t(`chat.categories.${category}.title`)}
       subtitle={t(`chat.categories.${category}.subtitle`)}
       isOn={contextFlags[category]}

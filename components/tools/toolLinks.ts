@@ -48,6 +48,11 @@ export interface ToolLinkProps {
   status?: string;
 }
 
+export function getToolBadge(toolId: ToolId): Badge {
+  const { icon, tone } = TOOL_LINKS[toolId];
+  return { icon, tone };
+}
+
 /** Returns the badge, route, title and subtitle of a tool. */
 export function describeTool({ toolId, status }: ToolLinkProps) {
   return {
