@@ -17,13 +17,16 @@ import { listPatternTopics } from './patternTopics';
 export function PatternSections({ report }: { report: PatternReport }) {
   const { t } = useTranslation();
   const topics = listPatternTopics(report);
+  const topicsWithData = topics.filter(({ bars }) =>
+    bars.some(({ sample }) => sample.dayCount > 0),
+  );
   const hasHabits = report.patterns.habits.length > 0;
 
   return (
     <>
       <PatternHighlights topics={topics} missingDayCount={report.missingDayCount} />
       <InlineNotice title={t('patterns.caveat.title')} message={t('patterns.caveat.message')} />
-      {topics.map((topic) => (
+      {topicsWithData.map((topic) => (
         <PatternCard key={topic.id} topic={topic} />
       ))}
       {!(hasHabits && report.hasHealthTotals) && (

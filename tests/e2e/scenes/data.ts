@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
   createScene('lock', '/you', [restartLocked]),
   createScene('lock-no-passcode', '/you', [enableLockWithoutPasscode]),
   createScene('patterns', '/mood/patterns', [waitForText('Day of the week')], 'months'),
-  createScene('patterns-empty', '/mood/patterns', [waitForText('Day of the week')]),
+  createScene('patterns-empty', '/mood/patterns', [waitForText('A few more days to go')]),
   createScene('summary', '/settings/summary'),
   createScene(
     'summary-preview',
