@@ -8,7 +8,6 @@ const DATE_FORMATS = {
   weekdayNarrow: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short' },
   weekdayLong: { weekday: 'long' },
-  weekdayDay: { weekday: 'short', day: 'numeric' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'long' },

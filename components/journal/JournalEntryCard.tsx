@@ -36,7 +36,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({
       <View className="flex-row gap-3">
         <View className="flex-1 justify-center">
           <AppText variant="secondary" color="textMuted">
-            {formatDate(localDate, 'weekdayDay')}
+            {formatDate(localDate, 'weekdayDayMonth')}
           </AppText>
           {title ? (
             <AppText variant="button" numberOfLines={3}>
