@@ -34,7 +34,12 @@ export function MethodStep({
       onBack={onBack}
     >
       {!methods && !errorCode && <LoadingState />}
-      {!methods && <RequestErrorNotice errorCode={errorCode} onRetry={reload} />}
+      {!methods && errorCode && (
+        <>
+          <RequestErrorNotice errorCode={errorCode} />
+          <Button label={t('common.retry')} onPress={reload} className="mt-auto" />
+        </>
+      )}
       {methods?.includes('password') ? (
         <>
           <PasswordForm

@@ -10,12 +10,12 @@ import { ThemeScope } from './ThemeScope';
 
 const STAR_POSITIONS = [
   { left: '10%', top: '20%' },
-  { left: '49%', top: '17%' },
+  { left: '18%', top: '14%' },
   { left: '85%', top: '24%' },
   { left: '94%', top: '41%' },
   { left: '6%', top: '45%' },
-  { left: '89%', top: '62%' },
-  { left: '12%', top: '66%' },
+  { left: '97%', top: '58%' },
+  { left: '2%', top: '64%' },
 ] as const;
 
 function NightSky() {

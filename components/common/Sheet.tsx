@@ -43,7 +43,7 @@ function SheetPanel({ title, illustration, footer, onClose, children }: SheetPro
         <ScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          contentContainerClassName="gap-3 px-5 pb-4"
+          contentContainerClassName={`gap-3 px-5 ${footer ? 'pb-1' : 'pb-4'}`}
         >
           <View className="items-center">
             {illustration}
@@ -53,7 +53,7 @@ function SheetPanel({ title, illustration, footer, onClose, children }: SheetPro
           </View>
           {children}
         </ScrollView>
-        {footer ? <View className="gap-2.5 px-5 pb-4">{footer}</View> : null}
+        {footer ? <View className="gap-2.5 px-5 pb-4 pt-3">{footer}</View> : null}
       </View>
     </Animated.View>
   );

@@ -17,8 +17,8 @@ export function ItemHeader({ item }: { item: LibraryItem }) {
   return (
     <>
       <ItemBanner item={item} label={t(`library.types.${item.type}`)} titleRole="heading" />
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="min-w-[45%] flex-1 flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <View className="shrink flex-row flex-wrap gap-1.5">
           {item.topics.map((topic) => (
             <Tag key={topic} label={t(`library.topics.${topic}`)} />
           ))}

@@ -5,7 +5,7 @@ import { moodEntryStore } from '~/stores/moodEntries';
 import { createMoodEntry } from '~/tests/support/moodFactories';
 import { enterText, pressControl, renderApp } from '~/tests/support/renderApp';
 
-const SEARCH_LABEL = 'Search books, videos and people';
+const SEARCH_LABEL = 'Search the library';
 
 describe('library', () => {
   it('finds an author whatever the case and accents of the query', async () => {

@@ -1,7 +1,7 @@
 import { enterText, getText, pressControl } from '../support/app';
 import type { Scene } from '../support/scenes';
 
-const SEARCH_LABEL = 'Search books, videos and people';
+const SEARCH_LABEL = 'Search the library';
 
 const showSavedItems = (page) => pressControl(page, 'Saved', 'checkbox');
 
