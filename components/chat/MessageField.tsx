@@ -7,7 +7,6 @@ import { TEXT_STYLES } from '~/constants/theme';
 import { useColors } from '~/context/ThemeContext';
 import { MAX_MESSAGE_LENGTH } from '~/functions/src/contracts/chat';
 import { useIsShortScreen } from '~/hooks/useIsShortScreen';
-import { useIsTextLarge } from '~/hooks/useIsTextLarge';
 
 interface MessageFieldProps extends PropsWithChildren {
   text: string;
@@ -18,8 +17,7 @@ interface MessageFieldProps extends PropsWithChildren {
 export function MessageField({ text, onChangeText, children }: MessageFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isTextLarge = useIsTextLarge();
-  const maxHeight = useIsShortScreen() && !isTextLarge ? 88 : 132;
+  const maxHeight = useIsShortScreen() ? 88 : 132;
   const [isFocused, setIsFocused] = useState(false);
   const excessCount = text.length - MAX_MESSAGE_LENGTH;
 
