@@ -25,3 +25,10 @@ it('measures the 1 MB limit in bytes', async () => {
     'cirro/notes/a must be at most 1000000 bytes, received 1000002',
   );
 });
+
+it('lists the partition keys of one collection in ascending order', async () => {
+  const keys = ['cirro/notes/b', 'cirro/notesArchive/c', 'cirro/goals/d', 'cirro/notes/a'];
+  const database = await openDatabase(createFakeStorage(new Map(keys.map((key) => [key, '[]']))));
+
+  expect(database.listPartitionKeys('notes')).toEqual(['a', 'b']);
+});

@@ -1,3 +1,4 @@
+import { findPartitionPoint } from '~/utils/arrays';
 import type { KeyValueStorage } from '~/utils/keyValueStorage';
 
 /** Version of the stored records. The export file carries the same number. */
@@ -32,6 +33,13 @@ function assertValueSize(key: string, value: string): void {
   }
 }
 
+function sliceByPrefix(sortedKeys: readonly string[], prefix: string): string[] {
+  return sortedKeys.slice(
+    findPartitionPoint(sortedKeys, (key) => key >= prefix),
+    findPartitionPoint(sortedKeys, (key) => key > prefix && !key.startsWith(prefix)),
+  );
+}
+
 async function listRecordKeys(storage: KeyValueStorage): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== VERSION_KEY);
@@ -47,16 +55,14 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
   else if (storedVersion !== String(FORMAT_VERSION))
     throw new UnsupportedFormatError(storedVersion);
 
+  const sortedKeys = initialKeys.sort();
   const pendingWrites = new Set<Promise<void>>();
   let isDestroyed = false;
 
   return {
     listPartitionKeys(collectionName) {
       const prefix = `${KEY_PREFIX}${collectionName}/`;
-      return initialKeys
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => key.slice(prefix.length))
-        .sort();
+      return sliceByPrefix(sortedKeys, prefix).map((key) => key.slice(prefix.length));
     },
 
     readValue: (collectionName, partitionKey) =>
