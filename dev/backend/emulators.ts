@@ -59,6 +59,7 @@ interface EmulatorOptions {
 /** Builds the functions, starts the emulators, and resolves when they accept requests. */
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
   assertPrerequisites();
+  console.log('Starting the Firebase emulators (about 30 s)...');
   await waitForSuccess(startProcess('npm', ['run', 'build', '--silent', '-w', 'functions']));
 
   const configFileName = options.isLanEnabled ? writeLanConfig() : 'firebase.json';

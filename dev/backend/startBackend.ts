@@ -27,7 +27,6 @@ export async function startBackend({ isLanEnabled }: { isLanEnabled: boolean }):
   ]);
   writeLocalSecrets(functionsEnvironment);
 
-  console.log('Starting the Firebase emulators (about 30 s)...');
   await startEmulators({ isLanEnabled, functionsEnvironment });
   const [{ aiProviderName }] = await Promise.all([
     callFunction('getConfiguration', {}),
