@@ -12,3 +12,9 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a virtualised list renders every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
